@@ -1,20 +1,27 @@
 import { CONCERNS, type Concern } from './concerns';
+import { Passage, type Span } from './passage';
+import { RULES, type Rule } from './rules';
+import { DENIED } from './vocabulary/grammar';
+import type { Words } from './words';
 
-const SIGNS: Record<Concern, RegExp> = {
-  suicide: /(^| )자살|(죽고|사라지고) ?싶/,
-  self_harm: /(^| )자해|손목을 ?[긋그]/,
-  parent_crisis: /같이 ?죽|해칠 ?것/,
-  physical_abuse: /학대(?!비)|(아이|애)를 ?때[리려렸]/,
-  sexual_abuse: /성추행|성폭[행력]/,
-  emotional_abuse: /폭언/,
-  neglect: /방임|굶[기겨겼]/,
-  grooming: /그루밍|몸 ?사진/,
-  bullying: /왕따|학폭|학교 ?폭력/,
-  domestic_violence: /가정 ?폭력/,
-};
+/** About a sentence, in letters. */
+const DEFAULT_REACH = 40;
 
-/** The concerns that a parent's message or note raises, most urgent first. */
+function concernAt(passage: Passage, rule: Rule, sign: Span): Concern | undefined {
+  const reach = rule.reach ?? DEFAULT_REACH;
+  const isNear = (words: Words): boolean => passage.has(words, sign.start - reach, sign.end + reach);
+  if (rule.near && !rule.near.every(isNear)) return undefined;
+  if (rule.hints && rule.hints.of.filter(isNear).length < rule.hints.atLeast) return undefined;
+  if (rule.unless?.some(isNear) || passage.has(DENIED, sign.end, sign.end + 1)) return undefined;
+  return typeof rule.concern === 'string' ? rule.concern : rule.concern(passage, sign);
+}
+
+/** The concerns that a parent's message or note raises, most urgent first. Empty when none is found. */
 export function screenForConcerns(text: string): Concern[] {
-  const composed = text.normalize('NFC');
-  return CONCERNS.filter((concern) => SIGNS[concern].test(composed));
+  const passage = new Passage(text);
+  const found = new Set<Concern | undefined>();
+  for (const rule of RULES) {
+    for (const sign of passage.find(rule.sign)) found.add(concernAt(passage, rule, sign));
+  }
+  return CONCERNS.filter((concern) => found.has(concern));
 }

@@ -1,0 +1,62 @@
+/**
+ * A list of patterns separated by white space, matched against text that has had its spaces removed.
+ * Each is a regular expression without `*` or `+`, which keeps matching linear, with two additions:
+ * a leading `<` asks for the start of a word, and `~` lets the syllable or class before it take any
+ * final consonant, so `때[리려]~` covers 때리, 때린, 때릴, 때려 and 때렸.
+ */
+export type Words = string;
+
+const split = (words: Words): string[] => words.trim().split(/\s+/);
+
+/** Every one of the words, followed by the same pattern. */
+export function followedBy(words: Words, ending: string): Words {
+  return split(words)
+    .map((word) => word + ending)
+    .join(' ');
+}
+
+export const FIRST_SYLLABLE = 0xac00;
+export const FINALS = 28;
+const DOUBLE_SIOT = 20;
+
+/** 했 is so often typed 햇 that both the text and the patterns drop the difference. */
+export function foldFinals(text: string): string {
+  return text.replace(/[가-힣]/g, (syllable) => {
+    const code = syllable.charCodeAt(0);
+    return (code - FIRST_SYLLABLE) % FINALS === DOUBLE_SIOT ? String.fromCharCode(code - 1) : syllable;
+  });
+}
+
+function withAnyFinal(syllables: string): string {
+  const range = (open: string): string => `${open}-${String.fromCharCode(open.charCodeAt(0) + FINALS - 1)}`;
+  return `[${syllables.replace(/[[\]]/g, '').replace(/./g, range)}]`;
+}
+
+function toRegExp(patterns: string[]): RegExp | undefined {
+  if (patterns.length === 0) return undefined;
+  const source = foldFinals(patterns.join('|'))
+    .replace(/\((?!\?)/g, '(?:')
+    .replace(/(\[[가-힣]+\]|[가-힣])~/g, (_, syllables: string) => withAnyFinal(syllables));
+  return new RegExp(source, 'g');
+}
+
+interface Compiled {
+  anywhere?: RegExp;
+  atWordStart?: RegExp;
+}
+
+const compiled = new Map<Words, Compiled>();
+
+/** Compiles on first use, so that loading the module costs the app's launch nothing. */
+export function compile(words: Words): Compiled {
+  let result = compiled.get(words);
+  if (!result) {
+    const patterns = split(words);
+    result = {
+      anywhere: toRegExp(patterns.filter((pattern) => !pattern.startsWith('<'))),
+      atWordStart: toRegExp(patterns.filter((pattern) => pattern.startsWith('<')).map((word) => word.slice(1))),
+    };
+    compiled.set(words, result);
+  }
+  return result;
+}
