@@ -1,8 +1,43 @@
-import { TOPIC_LABELS, TOPICS, type Topic } from '@sherbet/core/topics';
+import { TOPICS, type Topic } from '@sherbet/core/topics';
+import asides from '../content/vocabulary/asides.json';
+import { compileAny, compilePattern } from './cue';
+import { cueScores } from './cueScores';
+import { exampleScores } from './exampleScores';
 import { normalize } from './normalize';
 
+const EXAMPLE_WEIGHT = 1.5;
+const SURE_SCORE = 3;
+const SURE_LEAD = 0.4;
+const CANDIDATE_SCORE = 1.5;
+const MAX_CANDIDATES = 4;
+const OFF_TOPIC_PENALTY = 6;
+
+const GOING_WELL = asides.goingWell.map((pattern) => compilePattern(pattern, 'g'));
+const isOffTopic = compileAny(asides.offTopic);
+
+/** In "밥은 잘 먹는데 잠을 안 자요" the first clause names a topic only to rule it out. */
+function withoutAsides(message: string): string {
+  return GOING_WELL.reduce((rest, aside) => rest.replace(aside, ' '), message).trim() || message;
+}
+
+/** The topic of a parent's message, or null when unsure, with the likeliest topics to offer as buttons. */
 export function guessTopic(text: string): { topic: Topic | null; candidates: Topic[] } {
-  const message = normalize(text);
-  const named = TOPICS.filter((topic) => message.includes(normalize(TOPIC_LABELS[topic])));
-  return { topic: named[0] ?? null, candidates: named.slice(0, 4) };
+  const message = withoutAsides(normalize(text));
+  const byCue = cueScores(message);
+  const byExample = exampleScores(message);
+  const doubt =
+    EXAMPLE_WEIGHT * Math.max(0, byExample.at(-1) ?? 0) + (isOffTopic(message) ? OFF_TOPIC_PENALTY : 0);
+  const ranked = TOPICS.map((topic, index) => ({
+    topic,
+    score: (byCue[index] ?? 0) + EXAMPLE_WEIGHT * (byExample[index] ?? 0) - doubt,
+  }))
+    .filter(({ score }) => score >= CANDIDATE_SCORE)
+    .sort((a, b) => b.score - a.score);
+
+  const [best, second] = ranked;
+  const sure = best && best.score >= SURE_SCORE && best.score - (second?.score ?? 0) >= SURE_LEAD;
+  return {
+    topic: sure ? best.topic : null,
+    candidates: ranked.slice(0, MAX_CANDIDATES).map(({ topic }) => topic),
+  };
 }

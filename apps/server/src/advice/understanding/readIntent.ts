@@ -1,13 +1,31 @@
+import cues from '../content/vocabulary/intentCues.json';
 import { compileAny } from './cue';
+import { namesTrouble } from './cueScores';
 import { normalize } from './normalize';
 
-const isMedical = compileAny(['열이 나|기침|영양제|해열제|자폐|adhd|발달 지연']);
-const isFollowUp = compileAny(['봤는데|소용 없|다른 방법|똑같아요|더 알려']);
-const isThanks = compileAny(['감사합니다$|고마워요$|고맙습니다$']);
+const isMedical = compileAny(cues.medical);
+const isAche = compileAny(cues.ache);
+const hasAcheContext = compileAny(cues.acheContext);
+const isFollowUp = compileAny(cues.followUp);
+const refersToAdvice = compileAny(cues.refersToAdvice);
+const isThanks = compileAny(cues.thanks);
+const isAsking = compileAny(cues.asking);
+/** Nods made of bare consonants or emoji, which normalizing would erase. */
+const WORDLESS_THANKS = /^(?:ㄱㅅ|ㅇㅋ|ㅇㅇ|ㄳ|👍|🙏|👌|❤|😊)[^\p{Lo}]*$|^(?:ㄱㅅ){2}$/u;
 
+/** What a message wants, apart from its topic. Null is an ordinary question. */
 export function readIntent(text: string): 'medical' | 'follow_up' | 'thanks' | null {
   const message = normalize(text);
-  if (isMedical(message)) return 'medical';
-  if (isFollowUp(message)) return 'follow_up';
-  return isThanks(message) ? 'thanks' : null;
+  if (message === '') return WORDLESS_THANKS.test(text.trim()) ? 'thanks' : null;
+  // An ache that comes only with school or a test belongs to that topic.
+  if (isMedical(message) || (isAche(message) && !hasAcheContext(message))) return 'medical';
+
+  const followsUp = isFollowUp(message);
+  const pointsBack = refersToAdvice(message);
+  // "숙제를 시켜 봐도 소용없어요" opens a topic of its own, unless it points back at the advice.
+  const standsAlone = namesTrouble(message) && !pointsBack;
+  if (standsAlone) return null;
+  if (followsUp) return 'follow_up';
+  if (isThanks(message) && !text.includes('?') && !isAsking(message)) return 'thanks';
+  return pointsBack ? 'follow_up' : null;
 }
