@@ -1,28 +1,40 @@
 import { TOPICS, type Topic } from '@sherbet/core/topics';
 import topicCues from '../content/vocabulary/topicCues.json';
+import yieldsTo from '../content/vocabulary/yieldsTo.json';
 import { compileCue } from './cue';
 
 const WEIGHTS = { naming: 6, strong: 4, fair: 2, faint: 0.7, against: -4 } as const;
 type Strength = keyof typeof WEIGHTS;
 const STRENGTHS = Object.keys(WEIGHTS) as Strength[];
 /** Cues of one topic often fire on the same words, so each further one counts for less. */
-const FURTHER_CUE = 0.6;
+const FURTHER_CUE = 0.5;
+/** What a topic keeps when it is only the setting or the reaction: 숙제 in "숙제 했다고 거짓말해요". */
+const YIELDED = 0.55;
 
 const VOCABULARY: Record<Topic, Record<Strength, string[]>> = topicCues;
-const CUES = TOPICS.map((topic) =>
-  STRENGTHS.flatMap((strength) =>
+const YIELDS_TO: Partial<Record<Topic, string[]>> = yieldsTo;
+const CUES = TOPICS.map((topic) => ({
+  topic,
+  cues: STRENGTHS.flatMap((strength) =>
     VOCABULARY[topic][strength].map((cue) => ({ weight: WEIGHTS[strength], found: compileCue(cue) })),
   ),
-);
+}));
 
-/** What the vocabulary says for each topic, in the order of TOPICS. */
-export function cueScores(message: string): number[] {
-  return CUES.map((cues) =>
-    cues
+/** What the vocabulary says for each topic of a normalized message. */
+export function cueScores(message: string): { topic: Topic; score: number }[] {
+  const scores = CUES.map(({ topic, cues }) => ({
+    topic,
+    score: cues
       .filter(({ found }) => found(message))
       .reduce((sum, { weight }, rank) => sum + (weight < 0 ? weight : weight * FURTHER_CUE ** rank), 0),
-  );
+  }));
+  const clear = scores.filter(({ score }) => score >= WEIGHTS.strong);
+  return scores.map(({ topic, score }) => {
+    const yields = clear.some((other) => YIELDS_TO[topic]?.includes(other.topic));
+    return { topic, score: yields ? score * YIELDED : score };
+  });
 }
 
 /** Whether the message has a topic of its own, rather than a passing word. */
-export const namesTrouble = (message: string): boolean => Math.max(...cueScores(message)) >= WEIGHTS.strong;
+export const namesTrouble = (message: string): boolean =>
+  cueScores(message).some(({ score }) => score >= WEIGHTS.strong);

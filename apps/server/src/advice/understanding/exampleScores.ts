@@ -2,54 +2,65 @@ import { TOPICS, type Topic } from '@sherbet/core/topics';
 import examples from '../content/vocabulary/examples.json';
 import { normalize } from './normalize';
 
+// The examples are model-written and model-labelled; `none` holds messages with no topic.
 const EXAMPLES: Record<Topic | 'none', string[]> = examples;
 const LABELS = [...TOPICS, 'none'] as const;
-const SMOOTHING = 0.15;
+const LONGEST_GRAM = 3;
+
+type Vector = Map<string, number>;
+interface Model {
+  rarity: (gram: string) => number;
+  centroids: Vector[];
+}
 
 /** Runs of one to three syllables. Spaces are dropped, since parents place them freely. */
-function gramsOf(message: string): Set<string> {
+function gramsOf(message: string): string[] {
   const letters = message.replaceAll(' ', '');
   const grams = new Set<string>();
   for (let end = 1; end <= letters.length; end++)
-    for (let size = 1; size <= Math.min(3, end); size++) grams.add(letters.slice(end - size, end));
-  return grams;
+    for (let size = 1; size <= Math.min(LONGEST_GRAM, end); size++) grams.add(letters.slice(end - size, end));
+  return [...grams];
 }
 
-/** Naive Bayes: each gram's log likelihood under each label, centred on zero. */
-function train(): Map<string, number[]> {
-  const counts = new Map<string, number[]>();
-  const totals = LABELS.map((label, index) => {
-    const grams = EXAMPLES[label].flatMap((example) => [...gramsOf(normalize(example))]);
-    for (const gram of grams) {
-      const row = counts.get(gram) ?? LABELS.map(() => 0);
-      row[index] = (row[index] ?? 0) + 1;
-      counts.set(gram, row);
-    }
-    return grams.length;
+function add(vector: Vector, gram: string, amount: number): void {
+  vector.set(gram, (vector.get(gram) ?? 0) + amount);
+}
+
+function toUnitLength(vector: Vector): Vector {
+  const length = Math.sqrt([...vector.values()].reduce((sum, value) => sum + value * value, 0));
+  for (const [gram, value] of vector) vector.set(gram, value / length);
+  return vector;
+}
+
+const weigh = (grams: string[], rarity: Model['rarity']): Vector =>
+  toUnitLength(new Map(grams.map((gram) => [gram, rarity(gram)])));
+
+/** One TF-IDF centroid a label: as accurate here as logistic regression, and trained in a single pass. */
+function train(): Model {
+  const byLabel = LABELS.map((label) => EXAMPLES[label].map((example) => gramsOf(normalize(example))));
+  const all = byLabel.flat();
+  const counts: Vector = new Map();
+  for (const gram of all.flat()) add(counts, gram, 1);
+  const rarity = (gram: string): number => Math.log(all.length / (1 + (counts.get(gram) ?? 0)));
+
+  const centroids = byLabel.map((sentences) => {
+    const sum: Vector = new Map();
+    for (const grams of sentences) for (const [gram, value] of weigh(grams, rarity)) add(sum, gram, value);
+    return toUnitLength(sum);
   });
-  const meanTotal = mean(totals);
-  for (const [gram, row] of counts) {
-    const logs = row.map((count, index) => Math.log((count * meanTotal) / (totals[index] ?? 1) + SMOOTHING));
-    const centre = mean(logs);
-    // A gram that many labels share is an ending or a filler, and says little.
-    const spread = row.filter(Boolean).length;
-    counts.set(
-      gram,
-      logs.map((log) => (log - centre) / Math.sqrt(spread)),
-    );
-  }
-  return counts;
+  return { rarity, centroids };
 }
 
-const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
+let model: Model | undefined;
 
-let model: Map<string, number[]> | undefined;
-
-/** How much a message resembles each topic's examples, in the order of TOPICS, and last the off-topic ones. */
-export function exampleScores(message: string): number[] {
-  const weights = (model ??= train());
-  const grams = [...gramsOf(message)];
-  const rows = grams.map((gram) => weights.get(gram)).filter((row) => row !== undefined);
-  const scale = Math.sqrt(Math.max(grams.length, 12));
-  return LABELS.map((_label, index) => rows.reduce((sum, row) => sum + (row[index] ?? 0), 0) / scale);
+/** How much more a message resembles each label's examples than the average label's. */
+export function exampleScores(message: string): Record<Topic | 'none', number> {
+  const { rarity, centroids } = (model ??= train());
+  const vector = [...weigh(gramsOf(message), rarity)];
+  const cosines = centroids.map((centroid) =>
+    vector.reduce((sum, [gram, value]) => sum + value * (centroid.get(gram) ?? 0), 0),
+  );
+  const mean = cosines.reduce((sum, cosine) => sum + cosine, 0) / cosines.length;
+  const scores = LABELS.map((label, index) => [label, (cosines[index] ?? 0) - mean]);
+  return Object.fromEntries(scores) as Record<Topic | 'none', number>;
 }

@@ -1,15 +1,16 @@
-import { TOPICS, type Topic } from '@sherbet/core/topics';
+import type { Topic } from '@sherbet/core/topics';
 import asides from '../content/vocabulary/asides.json';
 import { compileAny, compilePattern } from './cue';
 import { cueScores } from './cueScores';
 import { exampleScores } from './exampleScores';
 import { normalize } from './normalize';
 
-const EXAMPLE_WEIGHT = 1.5;
-const SURE_SCORE = 3;
-const SURE_LEAD = 0.4;
-const CANDIDATE_SCORE = 1.5;
+const EXAMPLE_WEIGHT = 45;
+const SURE_SCORE = 2.8;
+const SURE_LEAD = 0.45;
+const CANDIDATE_SCORE = 1.2;
 const MAX_CANDIDATES = 4;
+const OFF_TOPIC_EXAMPLE_WEIGHT = 25;
 const OFF_TOPIC_PENALTY = 6;
 
 const GOING_WELL = asides.goingWell.map((pattern) => compilePattern(pattern, 'g'));
@@ -23,14 +24,11 @@ function withoutAsides(message: string): string {
 /** The topic of a parent's message, or null when unsure, with the likeliest topics to offer as buttons. */
 export function guessTopic(text: string): { topic: Topic | null; candidates: Topic[] } {
   const message = withoutAsides(normalize(text));
-  const byCue = cueScores(message);
   const byExample = exampleScores(message);
   const doubt =
-    EXAMPLE_WEIGHT * Math.max(0, byExample.at(-1) ?? 0) + (isOffTopic(message) ? OFF_TOPIC_PENALTY : 0);
-  const ranked = TOPICS.map((topic, index) => ({
-    topic,
-    score: (byCue[index] ?? 0) + EXAMPLE_WEIGHT * (byExample[index] ?? 0) - doubt,
-  }))
+    OFF_TOPIC_EXAMPLE_WEIGHT * Math.max(0, byExample.none) + (isOffTopic(message) ? OFF_TOPIC_PENALTY : 0);
+  const ranked = cueScores(message)
+    .map(({ topic, score }) => ({ topic, score: score + EXAMPLE_WEIGHT * byExample[topic] - doubt }))
     .filter(({ score }) => score >= CANDIDATE_SCORE)
     .sort((a, b) => b.score - a.score);
 

@@ -6,7 +6,7 @@ const SAME_VOWEL: Record<number, number> = { 3: 1, 5: 1, 7: 1, 10: 11, 15: 11 };
 /** ㄲ ㄶ ㅀ ㅄ ㅆ become ㄱ ㄴ ㄹ ㅂ ㅅ. */
 const SAME_FINAL: Record<number, number> = { 2: 1, 6: 4, 15: 8, 18: 17, 20: 19 };
 /** Folding these would merge words that matter: 떼 with 때, 에 with 애, 걔 with 개, 싫 with 실. */
-const KEPT = new Set('떼에얘걔예싫');
+const KEPT = new Set('떼에얘걔예싫퉤');
 /** Final consonants as a keyboard types them, in the order of the syllable block. */
 const TYPED_FINALS = 'ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ';
 const LOOSE_SYLLABLE = /([ㄱ-ㅎ][ㅏ-ㅣ])([ㄱ-ㅎ](?![ㅏ-ㅣ]))?/g;

@@ -9,6 +9,7 @@ const hasAcheContext = compileAny(cues.acheContext);
 const isFollowUp = compileAny(cues.followUp);
 const refersToAdvice = compileAny(cues.refersToAdvice);
 const isThanks = compileAny(cues.thanks);
+const isSettled = compileAny(cues.settled);
 const isAsking = compileAny(cues.asking);
 /** Nods made of bare consonants or emoji, which normalizing would erase. */
 const WORDLESS_THANKS = /^(?:ㄱㅅ|ㅇㅋ|ㅇㅇ|ㄳ|👍|🙏|👌|❤|😊)[^\p{Lo}]*$|^(?:ㄱㅅ){2}$/u;
@@ -20,12 +21,14 @@ export function readIntent(text: string): 'medical' | 'follow_up' | 'thanks' | n
   // An ache that comes only with school or a test belongs to that topic.
   if (isMedical(message) || (isAche(message) && !hasAcheContext(message))) return 'medical';
 
-  const followsUp = isFollowUp(message);
+  const onlyThanks = isThanks(message) && !text.includes('?') && !isAsking(message);
+  // Good news, or a promise to try, may mention the old trouble without asking anything.
+  if (onlyThanks && isSettled(message)) return 'thanks';
+
   const pointsBack = refersToAdvice(message);
   // "숙제를 시켜 봐도 소용없어요" opens a topic of its own, unless it points back at the advice.
-  const standsAlone = namesTrouble(message) && !pointsBack;
-  if (standsAlone) return null;
-  if (followsUp) return 'follow_up';
-  if (isThanks(message) && !text.includes('?') && !isAsking(message)) return 'thanks';
+  if (namesTrouble(message) && !pointsBack) return null;
+  if (isFollowUp(message)) return 'follow_up';
+  if (onlyThanks) return 'thanks';
   return pointsBack ? 'follow_up' : null;
 }
