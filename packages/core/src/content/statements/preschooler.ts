@@ -23,10 +23,10 @@ export const PRESCHOOLER_STATEMENTS: ChildStatements = {
       text: '처음 만난 또래와도 어울려 이야기해요',
       example: '키즈카페에서 만난 아이와 이름과 나이를 주고받아요.',
     },
-    { text: '친구와 만날 자리를 만들어 달라고 해요', example: '하원 길에 친구를 우리 집에 부르자고 해요.' },
+    { text: '친구와 만나서 놀게 해 달라고 해요', example: '하원 길에 친구를 우리 집에 부르자고 해요.' },
     { text: '또래와 한편이 되어 협동해요', example: '친구가 모래를 파면 옆에서 물을 떠다 부어요.' },
     {
-      text: '여럿이 모인 자리에서 사람들 곁에 있으려고 해요',
+      text: '여럿이 모인 자리에서 즐겁게 어울리려고 해요',
       example: '명절에 친척들이 둘러앉은 거실에서 같이 놀아요.',
     },
   ],
@@ -77,7 +77,7 @@ export const PRESCHOOLER_STATEMENTS: ChildStatements = {
       example: '텔레비전 소리가 나도 꿰던 구슬을 이어서 꿰어요.',
     },
     {
-      text: '지루한 일도 맡은 만큼은 마무리해요',
+      text: '지루해도 맡은 일은 끝까지 해요',
       example: '바닥에 흩어진 블록을 마지막 하나까지 통에 담아요.',
     },
   ],

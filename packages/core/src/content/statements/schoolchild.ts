@@ -9,7 +9,7 @@ export const SCHOOLCHILD_STATEMENTS: ChildStatements = {
       example: '가족 모두 바다에 가자고 해도 산이 좋은 이유를 대요.',
     },
     {
-      text: '할 일을 사람들에게 나눠 주며 지휘해요',
+      text: '할 일을 나눠 주며 모둠을 이끌려고 해요',
       example: '캠핑장에서 누가 의자를 펴고 누가 물을 뜰지 정해요.',
     },
     {
@@ -41,14 +41,14 @@ export const SCHOOLCHILD_STATEMENTS: ChildStatements = {
   ],
   creativity: [
     {
-      text: '자기만의 이야기나 등장인물을 창작해요',
+      text: '자기가 지어낸 인물로 이야기를 구상해요',
       example: '공책 뒷장에 지우개가 주인공인 만화를 그려요.',
     },
     {
-      text: '견본과 다른 자기만의 모양으로 만들기를 해요',
+      text: '만들기를 할 때 견본과 다른 모양을 생각해요',
       example: '소방차 블록 세트로 바닷속 기지를 지어요.',
     },
-    { text: '세상에 없던 놀이를 발명해요', example: '병뚜껑과 달력 뒷면으로 새 말판 놀이를 만들어요.' },
+    { text: '직접 만든 새로운 놀이를 해요', example: '병뚜껑과 달력 뒷면으로 새 말판 놀이를 만들어요.' },
     {
       text: '현실에 없는 일을 상상해서 이야기해요',
       example: '밥을 먹다가 학교가 하늘을 나는 날의 이야기를 펼쳐요.',

@@ -78,7 +78,7 @@ export const TEEN_STATEMENTS: ChildStatements = {
       example: '월초에 시작한 저녁 달리기를 월말에도 나가요.',
     },
     {
-      text: '할 일이 끝날 때까지 놀고 싶은 마음을 자제해요',
+      text: '놀고 싶어도 참고 할 일부터 끝까지 해요',
       example: '과제를 낼 때까지 휴대폰을 서랍에 넣어 둬요.',
     },
     { text: '흥미가 식은 일도 끝까지 마무리해요', example: '지겨워진 인터넷 강의를 마지막 회까지 들어요.' },

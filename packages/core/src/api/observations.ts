@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { OBSERVED_BANDS } from '../age';
+import { CHILD_ITEM_COUNT, isComplete } from '../scoring';
+import { oneToFive, scoresSchema, stampField, typeKeySchema } from './fields';
+
+const statusField = z.enum(['draft', 'submitted'], '임시 저장인지 제출인지 알 수 없어요.');
+
+export const observationInput = z
+  .object({
+    answers: z
+      .array(oneToFive('답변').nullable(), '답변 목록의 형식이 올바르지 않아요.')
+      .length(CHILD_ITEM_COUNT, `답변은 ${CHILD_ITEM_COUNT}개여야 해요.`),
+    status: statusField,
+    /** The form that the phone showed; by default the one for the child's age. */
+    form: z.enum(OBSERVED_BANDS).optional(),
+    answeredAt: z.array(z.int().min(0)).length(CHILD_ITEM_COUNT).optional(),
+    editedAt: stampField.optional(),
+  })
+  .refine(({ answers, status }) => status === 'draft' || isComplete(answers), {
+    path: ['answers'],
+    error: '아직 답하지 않은 문항이 있어요.',
+  });
+export type ObservationInput = z.infer<typeof observationInput>;
+
+export const observationSchema = z.object({
+  id: z.string(),
+  childId: z.string(),
+  form: z.enum(OBSERVED_BANDS),
+  formVersion: z.int(),
+  answers: z.array(z.int().nullable()),
+  answeredAt: z.array(z.number()),
+  status: statusField,
+  scores: scoresSchema.nullable(),
+  typeKey: typeKeySchema.nullable(),
+  submittedAt: z.string().nullable(),
+});
+export type ObservationSet = z.infer<typeof observationSchema>;
+
+export const submittedSetSchema = observationSchema.extend({
+  answers: z.array(z.int()),
+  scores: scoresSchema,
+  typeKey: typeKeySchema,
+  submittedAt: z.string(),
+});
+export type SubmittedSet = z.infer<typeof submittedSetSchema>;
+
+export const pastSetSchema = submittedSetSchema.extend({ reportId: z.string().nullable() });
+export type PastSet = z.infer<typeof pastSetSchema>;

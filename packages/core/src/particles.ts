@@ -1,0 +1,63 @@
+import { hasBatchim, josa } from 'es-hangul';
+
+/** Who a text is about. Stored text holds only the tokens, so a rename needs no rewrite. */
+export interface Names {
+  아이: string;
+  상대?: string;
+}
+
+/** Each particle as it follows a vowel, with its form after a consonant. */
+const AFTER_CONSONANT: Record<string, string> = {
+  는: '은',
+  가: '이',
+  를: '을',
+  와: '과',
+  랑: '이랑',
+  예요: '이에요',
+  라면: '이라면',
+  라서: '이라서',
+  로: '으로',
+};
+const AFTER_VOWEL = Object.fromEntries(
+  Object.entries(AFTER_CONSONANT).map(([vowel, other]) => [other, vowel]),
+);
+const PARTICLES = [...Object.keys(AFTER_CONSONANT), ...Object.keys(AFTER_VOWEL)].sort(
+  (a, b) => b.length - a.length,
+);
+const TOKEN = new RegExp(`\\{(아이|상대)\\}(${PARTICLES.join('|')})?(?=([가-힣])?)`, 'g');
+/** Common nouns take no name suffix: 아들은, never 아들이는. */
+const COMMON_NOUN = /(?:아들|딸|님|동생|^형|[ 큰은]형)$/;
+
+function attach(name: string, particle: string): string {
+  const afterVowel = AFTER_VOWEL[particle] ?? particle;
+  const afterConsonant = AFTER_CONSONANT[afterVowel] ?? '';
+  if (!/[가-힣]$/.test(name)) return particle ? `${name}${afterConsonant}(${afterVowel})` : name;
+  if (!hasBatchim(name)) return name + afterVowel;
+  if (!COMMON_NOUN.test(name)) return `${name}이${afterVowel}`;
+  return afterVowel === '로' ? josa(name, '으로/로') : name + afterConsonant;
+}
+
+/** `{아이}는` becomes 하늘이는, 지우는 or Tom은(는). A token with no particle is the bare nickname. */
+export function fillNames(text: string, names: Names): string {
+  return text.replace(TOKEN, (_token, who: keyof Names, particle?: string, nextSyllable?: string) => {
+    const name = names[who] ?? '아이';
+    return particle || nextSyllable ? attach(name, particle ?? '') : name;
+  });
+}
+
+export function fillNamesIn<Key extends string>(
+  texts: Record<Key, string>,
+  names: Names,
+): Record<Key, string> {
+  const filled = { ...texts };
+  for (const key in filled) filled[key] = fillNames(filled[key], names);
+  return filled;
+}
+
+type ParticlePair = Parameters<typeof josa>[1];
+
+export const withParticle = (word: string, pair: ParticlePair): string => josa(word, pair);
+
+/** The particle follows the last syllable inside the quotes. */
+export const quoted = (text: string, pair?: ParticlePair): string =>
+  `‘${text}’${pair ? josa.pick(text.replace(/[^가-힣]+$/, ''), pair) : ''}`;

@@ -1,0 +1,17 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+export const TEXT_LIMITS = { nickname: 20, note: 200, chat: 1000, memory: 1500 } as const;
+
+/** Spaces, controls, format characters and the Hangul fillers: they draw nothing. */
+const NOTHING_VISIBLE =
+  /^(?:[\s\p{Cc}\p{Cf}\u115f\u1160\u2800\u3164\uffa0]|\u034f|\u17b4|\u17b5|[\ufe00-\ufe0f])*$/u;
+/** U+0000 and half of a surrogate pair: a database cannot store either. */
+const UNSTORABLE = /[\0\p{Cs}]/u;
+
+export const cleanText = (typed: string): string => typed.normalize('NFC').trim();
+
+/** Length as a reader counts it: an emoji or a syllable is one. */
+export const textLength = (typed: string): number => countGraphemes(cleanText(typed));
+
+export const isBlank = (text: string): boolean => NOTHING_VISIBLE.test(text);
+export const isStorable = (text: string): boolean => !UNSTORABLE.test(text);
