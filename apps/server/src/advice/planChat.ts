@@ -1,0 +1,91 @@
+import type { Axis, Scores } from '@sherbet/core/axes';
+import { readProfile } from '@sherbet/core/profile';
+import type { Concern } from '@sherbet/core/safety/concerns';
+import { screenForConcerns } from '@sherbet/core/safety/screen';
+import { type Topic, TOPIC_LABELS, TOPICS } from '@sherbet/core/topics';
+import { CHAT_TOPICS, type ChatAdvice, titlesGiven } from './chatTopics';
+import { suitsAge } from './observed';
+import { guessTopic } from './understanding/guessTopic';
+import { readIntent } from './understanding/readIntent';
+import type { PickVariant } from './variety';
+
+const CHOICES_OFFERED = 5;
+
+export interface ChatSituation {
+  text: string;
+  /** From a topic button. */
+  chosenTopic?: Topic;
+  age: number;
+  scores: Scores | null;
+  adviceGiven: string[];
+  lastReply: { topic: Topic | null; safetyFlag: boolean; concerns: Concern[] } | null;
+}
+
+export interface AdvicePlan {
+  kind: 'advice';
+  topic: Topic;
+  opening: string;
+  isFollowUp: boolean;
+  /** Titles already given on this topic, oldest first. */
+  earlier: string[];
+  /** Null when the library has nothing new for this age. */
+  advice: ChatAdvice | null;
+  fit: { axis: Axis; score: number; text: string } | null;
+  seekHelp: string;
+}
+
+export type ChatPlan =
+  | AdvicePlan
+  | { kind: 'safety'; concerns: Concern[] }
+  | { kind: 'unsure'; choices: Topic[] }
+  | { kind: 'medical' }
+  | { kind: 'thanks' };
+
+const adviceAt = (topic: Topic, age: number): ChatAdvice[] =>
+  CHAT_TOPICS[topic].advice.filter((advice) => suitsAge(advice, age));
+
+function planAdvice(
+  topic: Topic,
+  isFollowUp: boolean,
+  situation: ChatSituation,
+  pick: PickVariant,
+): AdvicePlan {
+  const { openings, fit, seekHelp } = CHAT_TOPICS[topic];
+  const { scores, age, adviceGiven } = situation;
+  const earlier = titlesGiven(adviceGiven, topic);
+  const advice = adviceAt(topic, age).find(({ title }) => !earlier.includes(title)) ?? null;
+  // Each strength is drawn on once a topic, or its sentence would repeat.
+  const axis = scores && advice && readProfile(scores).strengths[earlier.length];
+  return {
+    kind: 'advice',
+    topic,
+    opening: pick(openings),
+    isFollowUp,
+    earlier,
+    advice,
+    fit: axis ? { axis, score: scores[axis], text: fit[axis] } : null,
+    seekHelp,
+  };
+}
+
+export function planChat(situation: ChatSituation, pick: PickVariant): ChatPlan {
+  const { text, age, lastReply } = situation;
+  const concerns = screenForConcerns(text);
+  if (concerns.length > 0) return { kind: 'safety', concerns };
+
+  const chosen = situation.chosenTopic ?? TOPICS.find((topic) => TOPIC_LABELS[topic] === text);
+  if (chosen) return planAdvice(chosen, false, situation, pick);
+
+  const intent = readIntent(text);
+  const { topic, candidates } = guessTopic(text);
+  // "What do I do now?" after a flagged message is still about that message.
+  if (lastReply?.safetyFlag && !topic && intent !== 'thanks')
+    return { kind: 'safety', concerns: lastReply.concerns };
+  if (intent === 'medical' || intent === 'thanks') return { kind: intent };
+
+  const continued = intent === 'follow_up' ? (lastReply?.topic ?? null) : null;
+  const subject = topic ?? continued;
+  if (subject) return planAdvice(subject, subject === continued, situation, pick);
+  const choices = [...new Set([...candidates, ...TOPICS])].filter((one) => adviceAt(one, age).length > 0);
+  return { kind: 'unsure', choices: choices.slice(0, CHOICES_OFFERED) };
+}

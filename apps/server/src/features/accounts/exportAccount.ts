@@ -1,0 +1,88 @@
+import { MEASURE_LABELS, MEASURES } from '@sherbet/core/checkIns';
+import { fillNames } from '@sherbet/core/particles';
+import { stringify } from 'csv-stringify/sync';
+import { desc, eq } from 'drizzle-orm';
+import * as tables from '../../db/schema';
+import { readMemory } from '../chat/memory';
+import { listMessages } from '../chat/messages';
+import { listCheckIns } from '../checkIns/queries';
+import { childrenOf, presentChild } from '../children/queries';
+import { presentSet } from '../observations/queries';
+import type { Services } from '../services';
+import { presentParent } from './presentParent';
+
+const EVERYTHING = { limit: 1_000_000 };
+
+/** Generated text holds name tokens, at any depth. */
+const named = (value: object, child: tables.ChildRow, sibling?: tables.ChildRow): unknown =>
+  JSON.parse(JSON.stringify(value), (_key, part: unknown) =>
+    typeof part === 'string' ? fillNames(part, { 아이: child.nickname, 상대: sibling?.nickname }) : part,
+  );
+
+async function exportChild(
+  services: Services,
+  child: tables.ChildRow,
+  family: tables.ChildRow[],
+): Promise<object> {
+  const { db } = services;
+  const { observationSets, reports, weeklyGuides, stageGuides, relationshipInsights: insights } = tables;
+  const sets = await db.select().from(observationSets).where(eq(observationSets.childId, child.id));
+  const guides = db.select().from(weeklyGuides).where(eq(weeklyGuides.childId, child.id));
+  const ownInsights = await db.select().from(insights).where(eq(insights.childId, child.id));
+  return {
+    ...presentChild(child, services.now()),
+    observationSets: sets.map(presentSet),
+    checkIns: await listCheckIns(services, child.id, EVERYTHING),
+    reports: named(await db.select().from(reports).where(eq(reports.childId, child.id)), child),
+    weeklyGuides: named(await guides.orderBy(desc(weeklyGuides.weekStart)), child),
+    stageGuides: named(await db.select().from(stageGuides).where(eq(stageGuides.childId, child.id)), child),
+    relationshipInsights: ownInsights.map((row) =>
+      named(
+        row,
+        child,
+        family.find(({ id }) => id === row.siblingId),
+      ),
+    ),
+    chatMessages: await listMessages(services, child, EVERYTHING),
+    chatMemory: named(await readMemory(services, child.id), child),
+  };
+}
+
+export async function exportAccount(
+  services: Services,
+  parent: tables.ParentRow,
+): Promise<Record<string, unknown>> {
+  const { db, settings } = services;
+  const family = await childrenOf(db, parent.id);
+  return {
+    formatVersion: 1,
+    exportedAt: new Date(services.now()).toISOString(),
+    parent: {
+      ...presentParent(parent, settings),
+      subject: parent.subject,
+      lastActiveAt: parent.lastActiveAt,
+    },
+    consentRecords: parent.consents,
+    purchases: await db.select().from(tables.purchases).where(eq(tables.purchases.parentId, parent.id)),
+    children: await Promise.all(family.map((child) => exportChild(services, child, family))),
+  };
+}
+
+/** The BOM makes Korean Excel read UTF-8, and a note that starts like a formula stays text. */
+export async function exportCheckInsCsv(services: Services, parentId: string): Promise<string> {
+  const rows: (string | number)[][] = [
+    ['아이', '날짜', ...MEASURES.map((measure) => MEASURE_LABELS[measure]), '메모'],
+  ];
+  for (const child of await childrenOf(services.db, parentId)) {
+    for (const checkIn of await listCheckIns(services, child.id, EVERYTHING)) {
+      const notes = [checkIn.note, ...checkIn.otherNotes].filter(Boolean).join('\n');
+      rows.push([child.nickname, checkIn.date, ...MEASURES.map((measure) => checkIn[measure]), notes]);
+    }
+  }
+  return stringify(rows, {
+    bom: true,
+    escape_formulas: true,
+    quoted_string: true,
+    record_delimiter: 'windows',
+  });
+}

@@ -1,0 +1,61 @@
+import { type ChildOverview, homeSchema } from '@sherbet/core/api/home';
+import { koreaWeek } from '@sherbet/core/calendar';
+import { asc, eq, sql } from 'drizzle-orm';
+import { children, reports, weeklyGuides } from '../../db/schema';
+import { presentParent, presentService } from '../accounts/presentParent';
+import { presentCheckIn } from '../checkIns/queries';
+import { presentChild } from '../children/queries';
+import { NEWEST_DRAFT, NEWEST_SUBMITTED, presentSet, presentSubmitted } from '../observations/queries';
+import { NEWEST_REPORT, presentReport } from '../reports/queries';
+import type { Routes } from '../services';
+import { NEWEST_CHECK_INS } from '../weeklyGuides/currentGuide';
+import { presentGuide } from '../weeklyGuides/presentGuide';
+
+export const homeRoutes: Routes = async (app, { services }) => {
+  const { db, cipher, settings } = services;
+  // One query, however many children there are.
+  const loadFamily = db.query.children
+    .findMany({
+      where: eq(children.parentId, sql.placeholder('parentId')),
+      orderBy: [asc(children.createdAt), asc(children.id)],
+      with: {
+        submittedSets: NEWEST_SUBMITTED,
+        drafts: NEWEST_DRAFT,
+        checkIns: NEWEST_CHECK_INS,
+        readyReports: { ...NEWEST_REPORT, where: eq(reports.status, 'ready'), limit: 1 },
+        reports: { ...NEWEST_REPORT, columns: { content: false }, limit: 1 },
+        guides: { where: eq(weeklyGuides.weekStart, sql.placeholder('weekStart')) },
+      },
+    })
+    .prepare('load_family');
+
+  app.get('/home', { schema: { response: { 200: homeSchema } } }, async ({ parent }) => {
+    const now = services.now();
+    const family = await loadFamily.execute({ parentId: parent.id, weekStart: koreaWeek(now) });
+    const overviews = family.map((child): ChildOverview => {
+      const [[submitted], [draft], [guide]] = [child.submittedSets, child.drafts, child.guides];
+      const [[ready], [newest]] = [child.readyReports, child.reports];
+      const latestSet = presentSubmitted(submitted);
+      const isUnfinished = draft && (!submitted || draft.editedAt > submitted.editedAt);
+      return {
+        ...presentChild(child, now),
+        scores: latestSet?.scores ?? null,
+        typeKey: latestSet?.typeKey ?? null,
+        latestSet,
+        draft: isUnfinished ? presentSet(draft) : null,
+        report: ready ? presentReport(ready, child, now) : null,
+        nextReport:
+          newest && newest.status !== 'ready'
+            ? presentReport({ ...newest, content: null }, child, now)
+            : null,
+        checkIns: child.checkIns.map((row) => presentCheckIn(row, cipher)),
+        guide: guide ? presentGuide(guide, child, child.checkIns, now) : null,
+      };
+    });
+    return {
+      parent: presentParent(parent, settings),
+      children: overviews,
+      service: presentService(settings),
+    };
+  });
+};

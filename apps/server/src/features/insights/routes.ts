@@ -1,0 +1,96 @@
+import { idField } from '@sherbet/core/api/fields';
+import { type Insight, insightInput, insightSchema } from '@sherbet/core/api/insights';
+import { fillNamesIn } from '@sherbet/core/particles';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { children, type InsightRow, type ParentRow, relationshipInsights as insights } from '../../db/schema';
+import { found } from '../refusal';
+import type { Routes, Services } from '../services';
+import { renewal, statusOf } from '../texts/textSource';
+import { requestText } from '../texts/writeText';
+import { insightSource } from './insightSource';
+import { findSubjects, type Subjects } from './subjects';
+
+async function findInsight(
+  { db }: Services,
+  parentId: string,
+  where: SQL | undefined,
+): Promise<InsightRow | undefined> {
+  const [row] = await db
+    .select({ insight: insights })
+    .from(insights)
+    .innerJoin(children, eq(children.id, insights.childId))
+    .where(and(eq(children.parentId, parentId), where));
+  return row?.insight;
+}
+
+const isAbout = ({ kind, child, sibling }: Subjects): SQL | undefined =>
+  and(
+    eq(insights.kind, kind),
+    eq(insights.childId, child.id),
+    sibling ? eq(insights.siblingId, sibling.id) : isNull(insights.siblingId),
+  );
+
+async function currentInsight(
+  services: Services,
+  parent: ParentRow,
+  subjects: Subjects,
+  wasAsked: boolean,
+): Promise<Insight> {
+  const { kind, child, sibling, basis } = subjects;
+  const { values, ...update } = renewal(insights, basis, wasAsked, services.now());
+  await requestText(
+    services,
+    { source: insightSource, parent, occasion: wasAsked ? 'asked' : 'viewed' },
+    (tx) =>
+      tx
+        .insert(insights)
+        .values({ kind, childId: child.id, siblingId: sibling?.id, ...values })
+        .onConflictDoUpdate({ target: [insights.childId, insights.kind, insights.siblingId], ...update })
+        .returning(),
+  );
+  const row = found(await findInsight(services, parent.id, isAbout(subjects)));
+  const parts = row.content && fillNamesIn(row.content, { 아이: child.nickname, 상대: sibling?.nickname });
+  return {
+    id: row.id,
+    kind,
+    subjectAId: child.id,
+    subjectBId: kind === 'parent_child' ? parent.id : row.siblingId,
+    status: statusOf(row, services.now()),
+    writer: row.writer,
+    text: parts && `${parts.picture}\n\n${parts.advice}`,
+    parts,
+    createdAt: row.requestedAt.toISOString(),
+  };
+}
+
+export const insightRoutes: Routes = async (app, { services }) => {
+  const response = { 200: insightSchema };
+
+  app.post(
+    '/relationship-insights',
+    { schema: { body: insightInput, response } },
+    async ({ parent, body }) => {
+      const subjects = await findSubjects(services, parent, body);
+      const stored = await findInsight(services, parent.id, isAbout(subjects));
+      const isRetry = stored !== undefined && statusOf(stored, services.now()) === 'failed';
+      return currentInsight(services, parent, subjects, body.regenerate ?? isRetry);
+    },
+  );
+
+  app.get(
+    '/relationship-insights/:insightId',
+    { schema: { params: z.object({ insightId: idField }), response } },
+    async ({ parent, params }) => {
+      const { kind, childId, siblingId } = found(
+        await findInsight(services, parent.id, eq(insights.id, params.insightId)),
+      );
+      const subjects = await findSubjects(services, parent, {
+        kind,
+        subjectAId: childId,
+        subjectBId: siblingId,
+      });
+      return currentInsight(services, parent, subjects, false);
+    },
+  );
+};

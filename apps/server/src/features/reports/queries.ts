@@ -1,0 +1,57 @@
+import type { Report } from '@sherbet/core/api/reports';
+import { fillNamesIn } from '@sherbet/core/particles';
+import { typeKeyOf } from '@sherbet/core/scoring';
+import type { SQL } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { type ChildRow, type ReportRow, reports, type SetRow } from '../../db/schema';
+import { found } from '../refusal';
+import { statusOf } from '../texts/textSource';
+
+type ReportWithSet = ReportRow & { set: Pick<SetRow, 'scores' | 'editedAt'> };
+
+/** For a relational query. */
+export const NEWEST_REPORT = {
+  with: { set: { columns: { scores: true, editedAt: true } } } as const,
+  orderBy: [desc(reports.requestedAt), desc(reports.attempt)],
+};
+
+export const findReport = async (db: Database, where: SQL | undefined): Promise<ReportWithSet | undefined> =>
+  db.query.reports.findFirst({ ...NEWEST_REPORT, where });
+
+export function presentReport(row: ReportWithSet, child: ChildRow, now: number): Report {
+  const { id, childId, observationSetId, writer, content, set } = row;
+  const scores = found(set.scores);
+  return {
+    id,
+    childId,
+    observationSetId,
+    typeKey: typeKeyOf(scores),
+    scores,
+    observedAt: set.editedAt.toISOString(),
+    status: statusOf(row, now),
+    writer,
+    sections: content && fillNamesIn(content, { 아이: child.nickname }),
+    createdAt: row.requestedAt.toISOString(),
+  };
+}
+
+/** Inserts nothing when the id, or this attempt at this set, is already there. */
+export function insertReport(
+  db: Database,
+  set: { id: string; childId: string },
+  { id, attempt, now }: { id?: string; attempt: number; now: number },
+): Promise<ReportRow[]> {
+  return db
+    .insert(reports)
+    .values({
+      id,
+      childId: set.childId,
+      observationSetId: set.id,
+      attempt,
+      status: 'pending',
+      requestedAt: new Date(now),
+    })
+    .onConflictDoNothing()
+    .returning();
+}

@@ -1,0 +1,56 @@
+import { adviceAge } from '@sherbet/core/age';
+import { type StageGuide, stageGuideSchema } from '@sherbet/core/api/guides';
+import { koreaDay } from '@sherbet/core/calendar';
+import { fillNamesIn } from '@sherbet/core/particles';
+import { eq } from 'drizzle-orm';
+import { policyNoteFor } from '../../advice/planStage';
+import { type ChildRow, type ParentRow, stageGuides } from '../../db/schema';
+import { childParams } from '../children/params';
+import { stageOf } from '../children/queries';
+import { newestSet, scoresKey } from '../observations/queries';
+import { found } from '../refusal';
+import type { Routes, Services } from '../services';
+import { renewal, statusOf } from '../texts/textSource';
+import { type Occasion, requestText } from '../texts/writeText';
+import { stageSource } from './stageSource';
+
+async function currentStageGuide(
+  services: Services,
+  parent: ParentRow,
+  child: ChildRow,
+  occasion: Occasion,
+): Promise<StageGuide> {
+  const { db } = services;
+  const now = services.now();
+  const age = adviceAge(child.birthDate, koreaDay(now));
+  const basis = `${stageOf(child, now)}|${age < 2}|${scoresKey((await newestSet(db, child.id))?.scores)}`;
+  const { values, ...update } = renewal(stageGuides, basis, occasion === 'asked', now);
+  await requestText(services, { source: stageSource, parent, occasion }, (tx) =>
+    tx
+      .insert(stageGuides)
+      .values({ childId: child.id, ...values })
+      .onConflictDoUpdate({ target: stageGuides.childId, ...update })
+      .returning(),
+  );
+  const row = found((await db.select().from(stageGuides).where(eq(stageGuides.childId, child.id)))[0]);
+  const schoolStage = row.schoolStage ?? stageOf(child, now);
+  return {
+    childId: child.id,
+    schoolStage,
+    status: statusOf(row, now),
+    writer: row.writer,
+    content: row.content && fillNamesIn(row.content, { 아이: child.nickname }),
+    policyNote: policyNoteFor(schoolStage, age),
+    generatedAt: row.content && row.requestedAt.toISOString(),
+  };
+}
+
+export const stageGuideRoutes: Routes = async (app, { services }) => {
+  const schema = { params: childParams, response: { 200: stageGuideSchema } };
+  app.get('/children/:childId/stage-guide', { schema }, ({ parent, child }) =>
+    currentStageGuide(services, parent, child, 'viewed'),
+  );
+  app.post('/children/:childId/stage-guide', { schema }, ({ parent, child }) =>
+    currentStageGuide(services, parent, child, 'asked'),
+  );
+};

@@ -1,0 +1,19 @@
+export type Log = (event: string, error?: unknown, route?: string) => void;
+
+function describe(error: unknown): object | undefined {
+  if (!(error instanceof Error)) return undefined;
+  // The stack opens with the message, which may hold SQL parameters or a model's words.
+  const frames = error.stack?.includes(error.message) ? error.stack.split(error.message || '\n').at(-1) : '';
+  return {
+    type: error.constructor.name,
+    code: 'code' in error ? error.code : 'statusCode' in error ? error.statusCode : undefined,
+    at: frames?.match(/(?<=^ {4}at ).+$/gm)?.slice(0, 6),
+    cause: describe(error.cause),
+  };
+}
+
+/** One JSON line an event. It takes no free text, so a child's data has no way in. */
+export function createLog(write: (line: string) => void): Log {
+  return (event, error, route) =>
+    write(`${JSON.stringify({ time: new Date(), event, route, error: describe(error) })}\n`);
+}

@@ -1,0 +1,31 @@
+import { AXIS_LABELS } from '@sherbet/core/axes';
+import type { StagePlan } from '../../advice/planStage';
+import { paragraphs, scored } from './sentences';
+
+export function wordStage({ study, career, fitted, isInfant }: StagePlan): {
+  studyStrategy: string;
+  careerDirection: string;
+} {
+  if (!fitted) {
+    const invitation = !isInfant && '관찰 체크를 마치면 {아이}의 기질에 맞춘 방법을 더해 드려요.';
+    return { studyStrategy: paragraphs(study, invitation), careerDirection: career };
+  }
+  const { scores, strengths, quiet } = fitted;
+  return {
+    studyStrategy: paragraphs(
+      study,
+      ...strengths.map(
+        ({ axis, study: advice }) => `${scored(axis, scores, '을/를')} 살려 보세요. ${advice}`,
+      ),
+      ...quiet.map(
+        ({ axis, study: advice }) => `${scored(axis, scores, '은/는')} 곁에서 받쳐 주세요. ${advice}`,
+      ),
+    ),
+    careerDirection: paragraphs(
+      career,
+      ...strengths.map(
+        ({ axis, career: advice }) => `${AXIS_LABELS[axis]}에서 실마리를 찾아볼 수 있어요. ${advice}`,
+      ),
+    ),
+  };
+}

@@ -1,0 +1,4 @@
+import { runUntilStopped } from '../apps/server/src/runUntilStopped';
+import { startDemoServer } from './demoServer';
+
+await runUntilStopped(() => startDemoServer('demo'));
