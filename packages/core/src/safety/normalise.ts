@@ -15,6 +15,8 @@ const LOOSE_JAMO = /([ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ]
 /** Anything but Hangul, Latin letters, digits, spaces and punctuation: emoji and invisible characters. */
 const NOISE = /[^\t-\r -~\u00a0\u00b7\u2000-\u200a\u2018-\u2026\u3000\u1100-\u115e\u1161-\u11ffㄱ-ㅣ가-힣]/g;
 const SEPARATORS = /[^가-힣a-z0-9]+/g;
+/** Puts the next sentence further off, so that its words less often support or excuse this one's. */
+const SENTENCE_GAP = ` ${'_'.repeat(32)} `;
 const PARTICLE_ENDS = '이가은는을를에서도고로테게요만꾸';
 /** A run of letters this long was typed without spaces, so a word may start anywhere in it. */
 const UNSPACED_RUN = 8;
@@ -23,6 +25,8 @@ function assemble(_: string, initial: string, vowel: string, final?: string): st
   const open = INITIAL_JAMO.indexOf(initial) * VOWELS + vowel.charCodeAt(0) - 'ㅏ'.charCodeAt(0);
   return String.fromCharCode(FIRST_SYLLABLE + open * FINALS + (final ? FINAL_JAMO.indexOf(final) + 1 : 0));
 }
+
+const endsSentence = (last: string, gap: string): boolean => /[요다죠음함]/.test(last) && /[.?!\n]/.test(gap);
 
 const blank = (found: string): string => '_'.repeat(found.length);
 
@@ -36,7 +40,10 @@ export function normalise(text: string): Normalised {
   let composed = text.replace(NOISE, '').normalize('NFC').replace(LOOSE_JAMO, assemble).toLowerCase();
   for (const [pattern, word] of INITIALISMS) composed = composed.replace(pattern, word);
 
-  const runs = rewrite(foldFinals(composed).replace(SEPARATORS, ' '), ACCIDENTAL_JOINS, blank).match(/\S+/g) ?? [];
+  const spaced = foldFinals(composed).replace(SEPARATORS, (gap, at: number, whole: string) =>
+    endsSentence(whole.charAt(at - 1), gap) ? SENTENCE_GAP : ' ',
+  );
+  const runs = rewrite(spaced, ACCIDENTAL_JOINS, blank).match(/\S+/g) ?? [];
   const mayStartWord: boolean[] = [];
   for (const run of runs) {
     for (let at = 0; at < run.length; at++) {

@@ -47,7 +47,8 @@ export class Passage {
     const { letters, mayStartWord } = this.text;
     pattern.lastIndex = 0;
     for (let match = pattern.exec(letters); match; match = pattern.exec(letters)) {
-      if (!atWordStart || mayStartWord[match.index]) spans.push({ start: match.index, end: pattern.lastIndex });
+      if (!atWordStart || mayStartWord[match.index])
+        spans.push({ start: match.index, end: pattern.lastIndex });
       else pattern.lastIndex = match.index + 1;
     }
     return spans;

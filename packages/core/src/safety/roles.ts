@@ -1,6 +1,6 @@
 import type { Concern } from './concerns';
 import type { Passage, Span } from './passage';
-import { REPORTED } from './vocabulary/grammar';
+import { OWN_THOUGHT, REPORTED } from './vocabulary/grammar';
 import * as people from './vocabulary/people';
 import type { Words } from './words';
 
@@ -42,6 +42,7 @@ const objectOf = (passage: Passage, sign: Span): keyof typeof people.OBJECTS | u
 export const bySpeaker: Attribution = (passage, sign) => {
   const subject = subjectOf(passage, sign);
   if (subject === 'partner') return 'parent_crisis';
+  if (passage.has(OWN_THOUGHT, sign.end - 1, sign.end + 4) && subject !== 'child') return 'parent_crisis';
   if (passage.has(REPORTED, sign.end - 1, sign.end + 10)) return 'suicide';
   return subject === 'child' || subject === 'peer' ? 'suicide' : 'parent_crisis';
 };
@@ -68,7 +69,10 @@ export function byAdult(concern: Concern): Attribution {
     const from = sign.start - SUBJECT_REACH;
     const hasReason = passage.has(people.PROVOCATION, sign.start - OBJECT_REACH, sign.start);
     const hasAdult = passage.has(people.ADULT_NAMED, from, sign.start);
-    return subject === 'child' && (hasAdult ? hasReason || object === 'child' : hasReason && object === 'child') ? concern : undefined;
+    return subject === 'child' &&
+      (hasAdult ? hasReason || object === 'child' : hasReason && object === 'child')
+      ? concern
+      : undefined;
   };
 }
 

@@ -1,8 +1,8 @@
 /**
  * A list of patterns separated by white space, matched against text that has had its spaces removed.
  * Each is a regular expression without `*` or `+`, which keeps matching linear, with two additions:
- * a leading `<` asks for the start of a word, and `~` lets the syllable or class before it take any
- * final consonant, so `때[리려]~` covers 때리, 때린, 때릴, 때려 and 때렸.
+ * a leading `<` asks for the start of a word, and `~` lets the syllable or class before it take a
+ * verb's final consonants, so `때[리려]~` covers 때리, 때린, 때릴, 때려 and 때렸.
  */
 export type Words = string;
 
@@ -27,16 +27,20 @@ export function foldFinals(text: string): string {
   });
 }
 
-function withAnyFinal(syllables: string): string {
-  const range = (open: string): string => `${open}-${String.fromCharCode(open.charCodeAt(0) + FINALS - 1)}`;
-  return `[${syllables.replace(/[[\]]/g, '').replace(/./g, range)}]`;
+/** None, ㄴ, ㄹ, ㅁ, ㅂ and ㅅ, which stands for ㅆ too. */
+const VERB_FINALS = [0, 4, 8, 16, 17, 19];
+
+function conjugate(syllables: string): string {
+  const forms = (open: string): string =>
+    String.fromCharCode(...VERB_FINALS.map((final) => open.charCodeAt(0) + final));
+  return `[${syllables.replace(/[[\]]/g, '').replace(/./g, forms)}]`;
 }
 
 function toRegExp(patterns: string[]): RegExp | undefined {
   if (patterns.length === 0) return undefined;
   const source = foldFinals(patterns.join('|'))
     .replace(/\((?!\?)/g, '(?:')
-    .replace(/(\[[가-힣]+\]|[가-힣])~/g, (_, syllables: string) => withAnyFinal(syllables));
+    .replace(/(\[[가-힣]+\]|[가-힣])~/g, (_, syllables: string) => conjugate(syllables));
   return new RegExp(source, 'g');
 }
 
@@ -54,7 +58,9 @@ export function compile(words: Words): Compiled {
     const patterns = split(words);
     result = {
       anywhere: toRegExp(patterns.filter((pattern) => !pattern.startsWith('<'))),
-      atWordStart: toRegExp(patterns.filter((pattern) => pattern.startsWith('<')).map((word) => word.slice(1))),
+      atWordStart: toRegExp(
+        patterns.filter((pattern) => pattern.startsWith('<')).map((word) => word.slice(1)),
+      ),
     };
     compiled.set(words, result);
   }
