@@ -20,8 +20,13 @@ const CUES = TOPICS.map((topic) => ({
   ),
 }));
 
+interface CueScore {
+  topic: Topic;
+  score: number;
+}
+
 /** What the vocabulary says for each topic of a normalized message. */
-export function cueScores(message: string): { topic: Topic; score: number }[] {
+export function cueScores(message: string): CueScore[] {
   const scores = CUES.map(({ topic, cues }) => ({
     topic,
     score: cues
@@ -38,3 +43,9 @@ export function cueScores(message: string): { topic: Topic; score: number }[] {
 /** Whether the message has a topic of its own, rather than a passing word. */
 export const namesTrouble = (message: string): boolean =>
   cueScores(message).some(({ score }) => score >= WEIGHTS.strong);
+
+/** The topic that a message names outright, when no other has a strong cue. */
+export function namedTopic(scores: CueScore[]): Topic | null {
+  const [only, rival] = scores.filter(({ score }) => score >= WEIGHTS.strong);
+  return only && !rival && only.score >= WEIGHTS.naming ? only.topic : null;
+}

@@ -1,13 +1,15 @@
 import type { Topic } from '@sherbet/core/topics';
 import asides from '../content/vocabulary/asides.json';
 import { compileAny, compilePattern } from './cue';
-import { cueScores } from './cueScores';
+import { cueScores, namedTopic } from './cueScores';
 import { exampleScores } from './exampleScores';
 import { normalize } from './normalize';
 
 const EXAMPLE_WEIGHT = 45;
 const SURE_SCORE = 2.8;
-const SURE_LEAD = 0.45;
+const SURE_LEAD = 0.8;
+/** Enough that no likeness to another topic's examples outweighs a plain name. */
+const NAMED_BONUS = 8;
 const CANDIDATE_SCORE = 1.2;
 const MAX_CANDIDATES = 4;
 const OFF_TOPIC_EXAMPLE_WEIGHT = 25;
@@ -24,11 +26,16 @@ function withoutAsides(message: string): string {
 /** The topic of a parent's message, or null when unsure, with the likeliest topics to offer as buttons. */
 export function guessTopic(text: string): { topic: Topic | null; candidates: Topic[] } {
   const message = withoutAsides(normalize(text));
+  const byCue = cueScores(message);
   const byExample = exampleScores(message);
-  const doubt =
-    OFF_TOPIC_EXAMPLE_WEIGHT * Math.max(0, byExample.none) + (isOffTopic(message) ? OFF_TOPIC_PENALTY : 0);
-  const ranked = cueScores(message)
-    .map(({ topic, score }) => ({ topic, score: score + EXAMPLE_WEIGHT * byExample[topic] - doubt }))
+  const offTopic = isOffTopic(message);
+  const named = offTopic ? null : namedTopic(byCue);
+  const doubt = OFF_TOPIC_EXAMPLE_WEIGHT * Math.max(0, byExample.none) + (offTopic ? OFF_TOPIC_PENALTY : 0);
+  const ranked = byCue
+    .map(({ topic, score }) => ({
+      topic,
+      score: score + EXAMPLE_WEIGHT * byExample[topic] + (topic === named ? NAMED_BONUS : 0) - doubt,
+    }))
     .filter(({ score }) => score >= CANDIDATE_SCORE)
     .sort((a, b) => b.score - a.score);
 
