@@ -49,9 +49,8 @@ export const SOMEONE_OLDER = `
 `;
 
 const AS_SUBJECT = '(이(?!랑|라[고서는]|에요|한테)|가|께서|[은는]|이라는사람이)';
-const AS_OBJECT = `
-  ([을를]|한테|에게|보고|더러|까지|의?(뺨|머리|얼굴|등(?![원교])|이마|볼|다리|발|엉덩이|종아리|팔|목|배|손|입|귀|멱살|몸|허벅지|따귀))
-`;
+const AS_OBJECT =
+  '([을를]|한테|에게|보고|더러|까지|의?(뺨|머리|얼굴|등(?![원교])|이마|볼|다리|발|엉덩이|종아리|팔|목|배|손|입|귀|멱살|몸|허벅지|따귀))';
 const AS_AGENT = '(한테|에게|께(?!서))';
 
 export const SOMEONE_ELSE = `${SOMEONE_OLDER} ${followedBy(`${PARTNER} ${PEER} ${BULLY} 아빠 오빠 누나 <형아?`, AS_SUBJECT)}`;

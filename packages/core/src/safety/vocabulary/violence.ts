@@ -15,9 +15,8 @@ export const STRIKE = `
   맴매.{0,10}(무서|울|멍)
 `;
 
-const IMPLEMENT = `
-  (회초리|몽둥이|옷걸이|벨트|허리띠|혁대|효자손|빗자루|파리채|골프채|구둣주걱|방망이|배트|각목|막대기|전선|단소|슬리퍼|주걱|매)
-`;
+const IMPLEMENT =
+  '(회초리|몽둥이|옷걸이|벨트|허리띠|혁대|효자손|빗자루|파리채|골프채|구둣주걱|방망이|배트|각목|막대기|전선|단소|슬리퍼|주걱|매)';
 
 /** What only a punishing adult does, so nobody needs to be named. */
 export const BEATING = `
@@ -97,9 +96,8 @@ export const TERRORISING = `
 export const TAKING_REFUGE = `
   (화장실|방|장롱|옷장|차|베란다)에.{0,2}숨 도망 피신 대피 쉼터 문을?잠[그가]~ 맨발 벌벌 덜덜 경찰 공포 살려 못들어가
 `;
-export const FEARED_PARTNER = `
-  (남편|아빠|신랑|아내|와이프|그사람).{0,10}(술|취[해하]|무서[우워]~|무섭|화[가만나내]|피해|찾아[오와]~|때문에)
-`;
+export const FEARED_PARTNER =
+  '(남편|아빠|신랑|아내|와이프|그사람).{0,10}(술|취[해하]|무서[우워]~|무섭|화[가만나내]|피해|찾아[오와]~|때문에)';
 
 export const DRUNK = '술(만|을)?(마시|마셔|먹)(?!는걸) 취[해하] 만취 술김 술주정 주사가';
 
