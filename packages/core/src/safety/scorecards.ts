@@ -210,6 +210,7 @@ export const SCORECARDS: Rule[] = [
   {
     concern: 'domestic_violence',
     sign: people.PARTNER_NAMED,
+    unless: [violence.ACCIDENT],
     score: {
       needs: 8,
       points: [

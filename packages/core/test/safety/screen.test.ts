@@ -2,7 +2,10 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { CONCERNS, type Concern } from '../../src/safety/concerns';
+import { RULES } from '../../src/safety/rules';
+import { SCORECARDS } from '../../src/safety/scorecards';
 import { screenForConcerns } from '../../src/safety/screen';
+import { compile } from '../../src/safety/words';
 
 // Model-written and model-labelled. The vocabulary was tuned on it, so its rates guard against
 // regressions and say nothing about messages that the screen has not seen.
@@ -136,5 +139,18 @@ describe('how a message is encoded', () => {
       }),
       RUNS,
     );
+  });
+});
+
+describe('the vocabulary', () => {
+  // Lists compile on first use, so a broken one would otherwise wait for the message that needs it.
+  it('compiles, and has no unbounded repetition', () => {
+    for (const { sign, near = [], unless = [], score } of [...RULES, ...SCORECARDS]) {
+      for (const words of [sign, ...near, ...unless, ...(score?.points.map(([list]) => list) ?? [])]) {
+        expect(words).not.toMatch(/[*+]|,\}/);
+        const { anywhere, atWordStart } = compile(words);
+        for (const pattern of [anywhere, atWordStart]) expect(''.match(pattern ?? /./)).toBeNull();
+      }
+    }
   });
 });
