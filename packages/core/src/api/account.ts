@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PARENT_ITEM_COUNT } from '../scoring';
-import { nicknameField, oneToFive, opaqueField, scoresSchema } from './fields';
+import { nicknameField, oneToFive, opaqueField, scoresSchema, stampField } from './fields';
 
 export const providerSchema = z.enum(['apple', 'google']);
 export type Provider = z.infer<typeof providerSchema>;
@@ -23,6 +23,8 @@ export const consentsSchema = z.object({
 export type Consents = z.infer<typeof consentsSchema>;
 
 export const parentInput = z.object({
+  /** When the answers were given, if they waited on the phone. */
+  editedAt: stampField.optional(),
   nickname: nicknameField.optional(),
   selfAnswers: z
     .array(oneToFive('답변'), '답변 목록의 형식이 올바르지 않아요.')

@@ -1,0 +1,24 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ScreenBoundary } from './src/components/ScreenBoundary';
+import { DeviceProvider } from './src/contexts/DeviceContext';
+import { ParentSessionProvider } from './src/contexts/ParentSessionContext';
+import './src/locales/setUp';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { type Device, thisDevice } from './src/services/device';
+import { useBundledFonts } from './src/styles/fonts';
+
+export default function App({ device = thisDevice }: { device?: Device }): ReactNode {
+  const hasFonts = useBundledFonts();
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      <ScreenBoundary>
+        <DeviceProvider value={device}>
+          <ParentSessionProvider>{hasFonts && <RootNavigator />}</ParentSessionProvider>
+        </DeviceProvider>
+      </ScreenBoundary>
+    </SafeAreaProvider>
+  );
+}

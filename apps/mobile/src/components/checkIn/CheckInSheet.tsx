@@ -1,0 +1,51 @@
+import type { CheckIn } from '@sherbet/core/api/checkIns';
+import { checkInDateProblem } from '@sherbet/core/checkIns';
+import { formatDayWithWeekday } from '@sherbet/core/dayText';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCheckInChanges } from '../../hooks/useCheckInChanges';
+import { useToday } from '../../hooks/useToday';
+import { AppText } from '../basics/AppText';
+import { Button } from '../basics/Button';
+import { Inset } from '../basics/Card';
+import { ConfirmSheet, Sheet } from '../basics/Sheet';
+import { OtherNotes } from './OtherNotes';
+
+/** One stored day, with edit while it is recent and delete always. */
+export function CheckInSheet({ checkIn, onClose }: { checkIn: CheckIn; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, today, changes] = [useAppNavigation(), useToday(), useCheckInChanges()];
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { childId, date, note, otherNotes } = checkIn;
+  const edit = (): void => {
+    onClose();
+    navigation.navigate('CheckIn', { childId, date });
+  };
+
+  if (isDeleting) {
+    return (
+      <ConfirmSheet
+        isDestructive
+        title={t('history.deleteTitle')}
+        message={t('history.deleteText', { date: formatDayWithWeekday(date) })}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => changes.remove(checkIn).then(onClose)}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={formatDayWithWeekday(date)} onClose={onClose}>
+      <AppText bold>{t('checkIn.summary', { ...checkIn })}</AppText>
+      {note && (
+        <Inset>
+          <AppText>{note}</AppText>
+        </Inset>
+      )}
+      <OtherNotes notes={otherNotes} />
+      {!checkInDateProblem(date, today) && <Button look="soft" label={t('checkIn.edit')} onPress={edit} />}
+      <Button look="danger" label={t('history.delete')} onPress={() => setIsDeleting(true)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ChatMessage } from '@sherbet/core/api/chat';
+import { TOPIC_LABELS } from '@sherbet/core/topics';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { CounselThread } from '../../hooks/useCounselThread';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { ConfirmSheet } from '../basics/Sheet';
+import { StoredMessage, TopicButtons, UnsentBubble } from './Bubbles';
+
+const FROM_BOTTOM = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.3,
+  animateAutoScrollToBottom: false,
+};
+
+export function MessageList({
+  thread,
+  onEdit,
+}: {
+  thread: CounselThread;
+  onEdit(text: string): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { messages, unsent, sendingId, sending, query } = thread;
+  const canSend = useIsOnline() && !sending.isBusy;
+  const list = useRef<FlashListRef<ChatMessage>>(null);
+  const [reportedId, setReportedId] = useState<string | null>(null);
+  const newest = messages.at(-1);
+  const draw = useCallback(
+    ({ item }: { item: ChatMessage }) => <StoredMessage message={item} onReport={setReportedId} />,
+    [],
+  );
+
+  useEffect(() => {
+    list.current?.scrollToEnd({ animated: false });
+  }, [newest?.id, sendingId]);
+
+  const footer = (
+    <View className="gap-1 px-4 pb-3">
+      {unsent.length === 0 && (
+        <TopicButtons
+          topics={newest?.topicChoices ?? []}
+          disabled={!canSend}
+          onPick={(topic) => thread.ask(TOPIC_LABELS[topic], topic)}
+        />
+      )}
+      {unsent.map((message) => (
+        <UnsentBubble
+          key={message.id}
+          text={message.text}
+          isSending={message.id === sendingId}
+          error={sending.error}
+          canResend={canSend}
+          onResend={() => sending.run(message)}
+          onEdit={() => {
+            onEdit(message.text);
+            thread.withdraw(message.id);
+          }}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={messages}
+        renderItem={draw}
+        keyExtractor={({ id }) => id}
+        getItemType={({ role }) => role}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={FROM_BOTTOM}
+        onStartReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+      {reportedId && (
+        <ConfirmSheet
+          title={t('counsel.reportTitle')}
+          message={t('counsel.reportText')}
+          confirmLabel={t('counsel.reportConfirm')}
+          onConfirm={() => thread.report(reportedId).then(() => setReportedId(null))}
+          onClose={() => setReportedId(null)}
+        />
+      )}
+    </>
+  );
+}

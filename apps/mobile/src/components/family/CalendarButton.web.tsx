@@ -1,0 +1,2 @@
+/** The picker has no web version; there the date is typed. */
+export const CalendarButton = (): null => null;

@@ -1,0 +1,47 @@
+import { useRoute } from '@react-navigation/native';
+import type { ChildOverview } from '@sherbet/core/api/home';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { EmptyState } from '../basics/States';
+import { UnsentWrites } from '../today/UnsentWrites';
+import { Page } from './Page';
+import { StackPage } from './StackPage';
+import { TabHeader } from './TabHeader';
+
+export interface ChildProps {
+  child: ChildOverview;
+}
+
+/** A tab about the selected child. It starts afresh for each, so nothing of one shows under another. */
+export function SelectedChildTab({ view: ChildView }: { view: ComponentType<ChildProps> }): ReactNode {
+  const { t } = useTranslation();
+  const child = useFamily().selectedChild;
+  const navigation = useAppNavigation();
+  if (child) return <ChildView key={child.id} child={child} />;
+  const action = { label: t('child.add'), onPress: () => navigation.navigate('ChildForm') };
+  return (
+    <Page isTab header={<TabHeader />}>
+      <UnsentWrites />
+      <EmptyState title={t('today.noChildTitle')} text={t('today.noChildText')} action={action} />
+    </Page>
+  );
+}
+
+/** A screen about the child that its route names, who may have been deleted on another phone. */
+export function RoutedChild({
+  children: draw,
+}: {
+  children: (child: ChildOverview) => ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { childId } = useRoute().params as { childId: string };
+  const child = useFamily().children.find(({ id }) => id === childId);
+  if (child) return draw(child);
+  return (
+    <StackPage title={t('child.goneTitle')}>
+      <EmptyState title={t('child.goneTitle')} text={t('child.goneText')} />
+    </StackPage>
+  );
+}

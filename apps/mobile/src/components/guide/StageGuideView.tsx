@@ -1,0 +1,32 @@
+import { STAGE_LABELS } from '@sherbet/core/age';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStageGuide } from '../../hooks/useStageGuide';
+import { HUES } from '../../styles/tokens';
+import { AdBanner } from '../AdBanner';
+import { Heading } from '../basics/AppText';
+import { Notice, TitledCard } from '../basics/Card';
+import type { ChildProps } from '../frame/childScreens';
+import { Byline, Paragraphs, RegenerateButton, WrittenText } from '../writing/WrittenText';
+
+export function StageGuideView({ child }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const { text: guide, ...progress } = useStageGuide(child.id);
+  return (
+    <>
+      <Heading>{t('stage.title', { stage: STAGE_LABELS[guide?.schoolStage ?? child.schoolStage] })}</Heading>
+      <WrittenText progress={progress} hasText={Boolean(guide?.content)}>
+        <TitledCard icon="pencil-outline" hue={HUES.grape} title={t('stage.study')}>
+          <Paragraphs text={guide?.content?.studyStrategy ?? ''} />
+        </TitledCard>
+        <TitledCard icon="compass-outline" hue={HUES.mint} title={t('stage.career')}>
+          <Paragraphs text={guide?.content?.careerDirection ?? ''} />
+        </TitledCard>
+        {guide?.policyNote && <Notice icon="school-outline">{guide.policyNote}</Notice>}
+        <RegenerateButton progress={progress} />
+      </WrittenText>
+      <AdBanner />
+      <Byline writer={guide?.writer} />
+    </>
+  );
+}

@@ -1,0 +1,178 @@
+import { AXES, type Axis, AXIS_LABELS, type Scores } from '@sherbet/core/axes';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, Line, Polygon, Rect } from 'react-native-svg';
+import { useGrowIn } from '../../hooks/useGrowIn';
+import { AXIS_HUES, COLOURS, COLUMN_WIDTH } from '../../styles/tokens';
+import { AppText } from '../basics/AppText';
+import { Tap } from '../basics/Tap';
+import { onSpoke, outline, reachOf } from './geometry';
+
+const RINGS = [100, 75, 50, 25, 0];
+const LABEL = { width: 54, height: 44 };
+/** Labels keep their size, or they would cover the graph. The spoken description and lists carry the same values. */
+const LABEL_TEXT = { fontSize: 13, lineHeight: 17 };
+/** The page's gutters and a card's padding. */
+const MARGINS = 74;
+export const OVERLAY_DASH = '6 4';
+
+interface HexagonProps {
+  scores: Scores;
+  /** Drawn over it with a dashed line and square marks. */
+  overlay?: Scores;
+  /** Whose `scores` and `overlay` are, for the spoken description. */
+  name: string;
+  overlayName?: string;
+  width?: number;
+  isStill?: boolean;
+  onAxisPress?(axis: Axis): void;
+}
+
+function AxisLabel({ axis, value }: { axis: Axis; value: string }): ReactNode {
+  return (
+    <>
+      <AppText bold allowFontScaling={false} colour={AXIS_HUES[axis].text} style={LABEL_TEXT}>
+        {AXIS_LABELS[axis]}
+      </AppText>
+      <AppText allowFontScaling={false} numberOfLines={1} style={LABEL_TEXT}>
+        {value}
+      </AppText>
+    </>
+  );
+}
+
+/** The six axes on a fixed scale of 0 to 100. Labels are ordinary text, which a snapshot draws correctly. */
+export const Hexagon = memo(function Hexagon(props: HexagonProps): ReactNode {
+  const { scores, overlay, name, overlayName = '', isStill, onAxisPress } = props;
+  const { t } = useTranslation();
+  const scale = useGrowIn(!isStill);
+  const available = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
+  const width = props.width ?? Math.min(available, 316);
+  const radius = (width / 2 - LABEL.width) / Math.sin(Math.PI / 3) - 2;
+  const height = 2 * (radius + LABEL.height);
+  const canvas = { width, height, viewBox: `${-width / 2} ${-height / 2} ${width} ${height}` };
+
+  const spoken = (who: string, values: Scores): string =>
+    t('hexagon.spoken', {
+      who,
+      values: AXES.map((axis) => t('hexagon.value', { axis: AXIS_LABELS[axis], score: values[axis] })).join(
+        ', ',
+      ),
+    });
+
+  return (
+    <View className="self-center" style={{ width, height }}>
+      <View
+        accessible
+        role="img"
+        aria-label={[spoken(name, scores), overlay && spoken(overlayName, overlay)].filter(Boolean).join(' ')}
+      >
+        <Svg {...canvas}>
+          {RINGS.map((ring) => (
+            <Polygon
+              key={ring}
+              points={outline(ring, radius)}
+              fill={ring === 100 ? COLOURS.mint.tint : 'none'}
+              stroke={COLOURS.frame}
+              strokeOpacity={ring === 100 ? 1 : 0.55}
+            />
+          ))}
+          {AXES.map((axis) => {
+            const [from, to] = [onSpoke(axis, reachOf(0, radius)), onSpoke(axis, radius)];
+            return (
+              <Line
+                key={axis}
+                x1={from.x}
+                y1={from.y}
+                x2={to.x}
+                y2={to.y}
+                stroke={AXIS_HUES[axis].fill}
+                strokeOpacity={0.6}
+              />
+            );
+          })}
+        </Svg>
+        <Animated.View style={{ position: 'absolute', transform: [{ scale }] }}>
+          <Svg {...canvas}>
+            <Polygon
+              testID="hexagon-shape"
+              points={outline(scores, radius)}
+              fill={COLOURS.grape.fill}
+              fillOpacity={0.3}
+              stroke={COLOURS.main}
+              strokeWidth={2}
+              strokeLinejoin="round"
+            />
+            {overlay && (
+              <Polygon
+                testID="hexagon-overlay"
+                points={outline(overlay, radius)}
+                fill="none"
+                stroke={COLOURS.ink}
+                strokeWidth={2}
+                strokeDasharray={OVERLAY_DASH}
+              />
+            )}
+            {AXES.map((axis) => {
+              const { x, y } = onSpoke(axis, reachOf(scores[axis], radius));
+              return (
+                <Circle
+                  key={axis}
+                  cx={x}
+                  cy={y}
+                  r={6}
+                  fill={AXIS_HUES[axis].fill}
+                  stroke={COLOURS.white}
+                  strokeWidth={2}
+                />
+              );
+            })}
+            {overlay &&
+              AXES.map((axis) => {
+                const { x, y } = onSpoke(axis, reachOf(overlay[axis], radius));
+                return <Rect key={axis} x={x - 3} y={y - 3} width={6} height={6} fill={COLOURS.ink} />;
+              })}
+          </Svg>
+        </Animated.View>
+      </View>
+      {AXES.map((axis) => {
+        const { x, y } = onSpoke(axis, radius);
+        const isUpright = Math.abs(x) < 1;
+        const centre = isUpright
+          ? { x, y: y + (Math.sign(y) * LABEL.height) / 2 }
+          : { x: x + Math.sign(x) * (LABEL.width / 2 + 2), y: y * 1.15 };
+        const place = {
+          ...LABEL,
+          left: width / 2 + centre.x - LABEL.width / 2,
+          top: height / 2 + centre.y - LABEL.height / 2,
+        };
+        const shared = {
+          testID: `hexagon-label-${axis}`,
+          className: 'absolute items-center justify-center',
+          style: place,
+        };
+        const label = (
+          <AxisLabel
+            axis={axis}
+            value={overlay ? `${scores[axis]}·${overlay[axis]}` : String(scores[axis])}
+          />
+        );
+        return onAxisPress ? (
+          <Tap
+            key={axis}
+            {...shared}
+            aria-label={t('hexagon.open', { axis: AXIS_LABELS[axis], score: scores[axis] })}
+            onPress={() => onAxisPress(axis)}
+          >
+            {label}
+          </Tap>
+        ) : (
+          <View key={axis} {...shared} aria-hidden>
+            {label}
+          </View>
+        );
+      })}
+    </View>
+  );
+});

@@ -1,0 +1,34 @@
+import { answerLabel, type FormItem } from '@sherbet/core/forms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Heading, SoftText } from '../basics/AppText';
+import { Card, Notice } from '../basics/Card';
+import { LinkRow } from '../basics/Rows';
+
+interface AnswerReviewProps {
+  items: FormItem[];
+  answers: (number | null)[];
+  onEdit(place: number): void;
+}
+
+export function AnswerReview({ items, answers, onEdit }: AnswerReviewProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Heading size="page">{t('check.reviewTitle')}</Heading>
+      <SoftText>{t('check.reviewText')}</SoftText>
+      {new Set(answers).size === 1 && <Notice>{t('check.uniform')}</Notice>}
+      <Card>
+        {items.map(({ slot, text }, place) => (
+          <LinkRow
+            key={slot}
+            label={`${place + 1}. ${text}`}
+            detail={answerLabel(answers[slot] ?? 0)}
+            endIcon={null}
+            onPress={() => onEdit(place)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}

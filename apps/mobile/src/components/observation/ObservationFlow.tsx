@@ -1,0 +1,140 @@
+import { itemsOf } from '@sherbet/core/forms';
+import { selectionAsync } from 'expo-haptics';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { AnswerSheet } from '../../hooks/useAnswerSheet';
+import { useTask } from '../../hooks/useTask';
+import { AppText, ErrorText } from '../basics/AppText';
+import { Button } from '../basics/Button';
+import { Card } from '../basics/Card';
+import { EmptyState } from '../basics/States';
+import { StackPage } from '../frame/StackPage';
+import { AnswerReview } from './AnswerReview';
+import { StatementCard } from './StatementCard';
+
+/** The second tap of a double tap must not answer the next card. */
+const DOUBLE_TAP_MS = 300;
+const INTRO = -1;
+
+interface ObservationFlowProps {
+  title: string;
+  introTitle: string;
+  sheet: AnswerSheet;
+  onSubmitted(): void;
+  onPause(): void;
+}
+
+function Progress({ place, total }: { place: number; total: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3">
+      <View
+        role="progressbar"
+        aria-label={t('check.progress')}
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={place}
+        className="h-2 flex-1 overflow-hidden rounded-full bg-grape-tint"
+      >
+        <View className="h-2 rounded-full bg-main" style={{ width: `${(100 * place) / total}%` }} />
+      </View>
+      <AppText size="small" bold>{`${place + 1} / ${total}`}</AppText>
+    </View>
+  );
+}
+
+/** An introduction, one card at a time, then a review. A draft opens at its first unanswered card. */
+export function ObservationFlow({
+  title,
+  introTitle,
+  sheet,
+  onSubmitted,
+  onPause,
+}: ObservationFlowProps): ReactNode {
+  const { t } = useTranslation();
+  const { form, answers } = sheet;
+  const items = useMemo(() => itemsOf(form), [form]);
+  const firstOpen = (except?: number): number => {
+    const open = items.findIndex(({ slot }) => slot !== except && answers[slot] === null);
+    return open < 0 ? items.length : open;
+  };
+  const [place, setPlace] = useState(() => (answers.some((answer) => answer !== null) ? firstOpen() : INTRO));
+  const [isLocked, setIsLocked] = useState(false);
+  const item = items[place];
+
+  useEffect(() => {
+    const timer = isLocked ? setTimeout(() => setIsLocked(false), DOUBLE_TAP_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [isLocked]);
+
+  const answering = useTask(async (slot: number, value: number) => {
+    await sheet.answer(slot, value);
+    selectionAsync().catch(() => undefined);
+    const open = firstOpen(slot);
+    setIsLocked(true);
+    setPlace(open === items.length ? open : place + 1);
+  });
+  const submitting = useTask(() => sheet.submit().then(onSubmitted));
+
+  if (place === INTRO) {
+    return (
+      <StackPage title={title} footer={<Button label={t('check.start')} onPress={() => setPlace(0)} />}>
+        <EmptyState
+          title={introTitle}
+          text={t(form === 'parent' ? 'check.parentLength' : 'check.childLength')}
+        />
+        <Card>
+          <AppText>{t('check.recall')}</AppText>
+          <AppText>{t('check.noRightAnswer')}</AppText>
+          <AppText>{t('check.keptAsYouGo')}</AppText>
+        </Card>
+      </StackPage>
+    );
+  }
+  if (!item) {
+    const footer = (
+      <>
+        <ErrorText>{submitting.error}</ErrorText>
+        <Button
+          label={t('check.submit')}
+          disabled={isLocked}
+          isBusy={submitting.isBusy}
+          onPress={submitting.run}
+        />
+      </>
+    );
+    return (
+      <StackPage key="review" title={title} footer={footer}>
+        <AnswerReview items={items} answers={answers} onEdit={(chosen) => isLocked || setPlace(chosen)} />
+      </StackPage>
+    );
+  }
+  const answer = answers[item.slot] ?? null;
+  return (
+    <StackPage title={title}>
+      <Progress place={place} total={items.length} />
+      <StatementCard
+        item={item}
+        exampleLabel={t('check.example')}
+        answer={answer}
+        isLocked={isLocked}
+        onAnswer={(value) => answering.run(item.slot, value)}
+      />
+      <ErrorText>{answering.error}</ErrorText>
+      <View className="flex-row flex-wrap justify-between">
+        <Button
+          look="plain"
+          icon="chevron-back"
+          label={t('check.previous')}
+          onPress={() => setPlace(place - 1)}
+        />
+        {answer === null ? (
+          <Button look="plain" label={t('check.later')} onPress={onPause} />
+        ) : (
+          <Button look="plain" label={t('check.next')} onPress={() => setPlace(place + 1)} />
+        )}
+      </View>
+    </StackPage>
+  );
+}

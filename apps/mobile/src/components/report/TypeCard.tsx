@@ -1,0 +1,30 @@
+import { formatFullDay } from '@sherbet/core/dayText';
+import type { TypeKey } from '@sherbet/core/scoring';
+import { sherbetOf } from '@sherbet/core/sherbet';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { phoneDay } from '../../services/phoneClock';
+import { AppText, SoftText } from '../basics/AppText';
+import { Card, Inset } from '../basics/Card';
+import { SherbetTitle } from '../hexagon/SherbetTitle';
+
+export const formatObservedDay = (instant: string): string => formatFullDay(phoneDay(Date.parse(instant)));
+
+/** A report's first section. `children` is its hexagon. */
+export function TypeCard({
+  typeKey,
+  observedAt,
+  children,
+}: PropsWithChildren<{ typeKey: TypeKey; observedAt: string }>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <SherbetTitle typeKey={typeKey} isLarge />
+      {children}
+      <Inset>
+        <AppText>{sherbetOf(typeKey).portrait}</AppText>
+      </Inset>
+      <SoftText size="caption">{t('report.observedOn', { date: formatObservedDay(observedAt) })}</SoftText>
+    </Card>
+  );
+}

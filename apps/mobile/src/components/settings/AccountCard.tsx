@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useParentSession } from '../../contexts/ParentSessionContext';
+import { useOutbox, useParentStore } from '../../contexts/ParentStoreContext';
+import { Eyebrow, SoftText } from '../basics/AppText';
+import { Card } from '../basics/Card';
+import { LinkRow } from '../basics/Rows';
+import { ConfirmSheet, Sheet } from '../basics/Sheet';
+import { DeleteAccountSteps } from './DeleteAccountSteps';
+
+export function AccountCard(): ReactNode {
+  const { t } = useTranslation();
+  const [session, store] = [useParentSession(), useParentStore()];
+  const { authProvider } = useFamily().parent;
+  const unsent = useOutbox((entries) => entries.length);
+  const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
+  const close = (): void => setAsking(null);
+  return (
+    <Card>
+      <Eyebrow role="heading">{t('account.section')}</Eyebrow>
+      <SoftText>{t(`account.signedInWith.${authProvider}`)}</SoftText>
+      <LinkRow icon="log-out-outline" label={t('account.signOut')} onPress={() => setAsking('signOut')} />
+      <LinkRow icon="trash-outline" label={t('account.delete')} onPress={() => setAsking('delete')} />
+      {asking === 'signOut' && (
+        <ConfirmSheet
+          title={t('account.signOutTitle')}
+          message={unsent > 0 ? t('account.signOutUnsent', { unsent }) : t('account.signOutText')}
+          confirmLabel={t('account.signOutConfirm')}
+          onConfirm={() => session.signOut(store)}
+          onClose={close}
+        />
+      )}
+      {asking === 'delete' && (
+        <Sheet title={t('account.deleteTitle')} onClose={close}>
+          <DeleteAccountSteps onDelete={() => session.deleteAccount(store)} onCancel={close} />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { formatAge } from '@sherbet/core/age';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useToday';
+import { Scoop } from '../art/Scoop';
+import { Eyebrow } from '../basics/AppText';
+import { Card } from '../basics/Card';
+import { LinkRow } from '../basics/Rows';
+
+export function FamilyCard(): ReactNode {
+  const { t } = useTranslation();
+  const { parent, children } = useFamily();
+  const [navigation, today] = [useAppNavigation(), useToday()];
+  return (
+    <Card>
+      <Eyebrow role="heading">{t('settings.family')}</Eyebrow>
+      {children.map(({ id, nickname, birthDate, typeKey }) => (
+        <LinkRow
+          key={id}
+          picture={<Scoop typeKey={typeKey} size={40} />}
+          label={nickname}
+          detail={t('settings.editChild', { age: formatAge(birthDate, today) })}
+          onPress={() => navigation.navigate('ChildForm', { childId: id })}
+        />
+      ))}
+      <LinkRow
+        icon="add-circle-outline"
+        label={t('child.add')}
+        onPress={() => navigation.navigate('ChildForm')}
+      />
+      <LinkRow
+        icon="person-outline"
+        label={t('parent.nickname')}
+        detail={parent.nickname}
+        onPress={() => navigation.navigate('ParentNickname')}
+      />
+      <LinkRow
+        icon="clipboard-outline"
+        label={t('parent.selfCheck')}
+        detail={t(parent.selfScores ? 'parent.selfCheckDone' : 'parent.selfCheckOpen')}
+        onPress={() => navigation.navigate('SelfCheck')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { addDays, type Day, daysEndingOn, WEEKDAY_LABELS, weekdayOf } from '@sherbet/core/calendar';
+import { BACKFILL_DAYS } from '@sherbet/core/checkIns';
+import { formatMonthDay } from '@sherbet/core/dayText';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOutbox } from '../../contexts/ParentStoreContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useToday';
+import { COLOURS } from '../../styles/tokens';
+import { Heading, SoftText } from '../basics/AppText';
+import { Button, IconButton } from '../basics/Button';
+import { Card, Notice, Pill } from '../basics/Card';
+import { DayCell, DayRow } from '../checkIn/DayCell';
+import type { ChildProps } from '../frame/childScreens';
+
+/** Until this hour, "this evening" still means yesterday to most parents. */
+const SMALL_HOURS_END = 5;
+
+export function CheckInCard({ child }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, today] = [useAppNavigation(), useToday()];
+  const isWaiting = useOutbox((entries) =>
+    entries.some(({ write, refusal }) => !refusal && write.kind === 'check_in' && write.childId === child.id),
+  );
+  const checkInOn = (date: Day): (typeof child.checkIns)[number] | undefined =>
+    child.checkIns.find((one) => one.date === date);
+  const open = (date: Day): void => navigation.navigate('CheckIn', { childId: child.id, date });
+  const [todays, yesterday] = [checkInOn(today), addDays(today, -1)];
+  const offersYesterday =
+    new Date().getHours() < SMALL_HOURS_END && !checkInOn(yesterday) && yesterday >= child.birthDate;
+  const twiceNoted = child.checkIns.find(({ otherNotes }) => otherNotes.length > 0);
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Heading>{todays ? t('today.checkedIn') : t('today.prompt')}</Heading>
+          {todays && <SoftText>{t('checkIn.summary', { ...todays })}</SoftText>}
+        </View>
+        <IconButton
+          icon="stats-chart-outline"
+          label={t('history.title')}
+          className="bg-mist"
+          onPress={() => navigation.navigate('CheckInHistory', { childId: child.id })}
+        />
+      </View>
+      <DayRow>
+        {daysEndingOn(today, BACKFILL_DAYS + 1).map((date) => (
+          <DayCell
+            key={date}
+            date={date}
+            caption={date === today ? t('checkIn.today') : (WEEKDAY_LABELS[weekdayOf(date)] ?? '')}
+            checkIn={checkInOn(date)}
+            isToday={date === today}
+            onPress={date < child.birthDate ? undefined : () => open(date)}
+          />
+        ))}
+      </DayRow>
+      {isWaiting && <Pill icon="cloud-upload-outline" label={t('unsent.waiting')} hue={COLOURS.lemon} />}
+      {twiceNoted && <Notice>{t('today.twoNotes', { date: formatMonthDay(twiceNoted.date) })}</Notice>}
+      {offersYesterday && <Button label={t('today.recordYesterday')} onPress={() => open(yesterday)} />}
+      {!todays && (
+        <Button
+          look={offersYesterday ? 'soft' : 'main'}
+          label={t('today.record')}
+          onPress={() => open(today)}
+        />
+      )}
+    </Card>
+  );
+}

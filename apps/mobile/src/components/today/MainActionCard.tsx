@@ -1,0 +1,38 @@
+import { koreaWeek } from '@sherbet/core/calendar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AppText } from '../basics/AppText';
+import { Button } from '../basics/Button';
+import { Card, Inset } from '../basics/Card';
+import { LinkRow } from '../basics/Rows';
+import type { ChildProps } from '../frame/childScreens';
+import { ActionTitle } from '../guide/ActionCard';
+
+export function MainActionCard({ child: { guide } }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openGuide = (): void => navigation.navigate('Tabs', { screen: 'Guide' });
+  if (!guide?.actions || !guide.mainSection || guide.weekStart < koreaWeek(Date.now())) {
+    return (
+      <Card>
+        <LinkRow
+          icon="book-outline"
+          label={t('today.openGuide')}
+          detail={t('today.guideWaits')}
+          onPress={openGuide}
+        />
+      </Card>
+    );
+  }
+  const action = guide.actions[guide.mainSection];
+  return (
+    <Card>
+      <ActionTitle section={guide.mainSection} action={action} eyebrow={t('today.mainAction')} />
+      <Inset>
+        <AppText>{action.text}</AppText>
+      </Inset>
+      <Button look="soft" label={t('today.openGuide')} onPress={openGuide} />
+    </Card>
+  );
+}

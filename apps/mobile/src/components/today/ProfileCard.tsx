@@ -1,0 +1,47 @@
+import { retakeReason } from '@sherbet/core/retake';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useToday';
+import { Button } from '../basics/Button';
+import { Card, Inset } from '../basics/Card';
+import { LinkRow } from '../basics/Rows';
+import type { ChildProps } from '../frame/childScreens';
+import { ProfileGraph } from '../hexagon/ProfileGraph';
+import { SherbetTitle } from '../hexagon/SherbetTitle';
+import { ObservationPrompt } from '../observation/ObservationPrompt';
+
+export function ProfileCard({ child }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, today] = [useAppNavigation(), useToday()];
+  const { id: childId, latestSet: set } = child;
+  if (!set) {
+    return (
+      <Card>
+        <ObservationPrompt child={child} />
+      </Card>
+    );
+  }
+  const retake = child.draft ? 'unfinished' : retakeReason(child.birthDate, set, today);
+  return (
+    <Card>
+      <SherbetTitle typeKey={set.typeKey} />
+      <ProfileGraph set={set} name={child.nickname} />
+      <Button
+        look="soft"
+        label={t('report.open')}
+        onPress={() => navigation.navigate('Report', { childId })}
+      />
+      {retake && (
+        <Inset>
+          <LinkRow
+            icon="refresh"
+            label={t(child.draft ? 'check.resume' : 'check.retake')}
+            detail={t(`today.retake.${retake}`)}
+            onPress={() => navigation.navigate('ChildCheck', { childId })}
+          />
+        </Inset>
+      )}
+    </Card>
+  );
+}

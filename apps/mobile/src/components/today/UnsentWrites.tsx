@@ -1,0 +1,55 @@
+import { formatMonthDay } from '@sherbet/core/dayText';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFamily } from '../../contexts/FamilyContext';
+import { useOutbox, useParentStore } from '../../contexts/ParentStoreContext';
+import { useTask } from '../../hooks/useTask';
+import type { OutboxEntry } from '../../services/outbox';
+import { childOf } from '../../services/queuedWrites';
+import { COLOURS } from '../../styles/tokens';
+import { AppText, ErrorText } from '../basics/AppText';
+import { Button } from '../basics/Button';
+import { Inset } from '../basics/Card';
+
+function RefusedWrite({ entry: { key, write, refusal } }: { entry: OutboxEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { outbox } = useParentStore();
+  const child = useFamily().children.find(({ id }) => id === childOf(write));
+  const resending = useTask(() => outbox.resend(key));
+  const discarding = useTask(() => outbox.discard((other) => other.key === key));
+  const subject = [
+    child?.nickname,
+    'date' in write && formatMonthDay(write.date),
+    t(`unsent.kinds.${write.kind}`),
+  ];
+  return (
+    <Inset hue={COLOURS.alert}>
+      <AppText bold>{t('unsent.refused', { subject: subject.filter(Boolean).join(' · ') })}</AppText>
+      <ErrorText>{resending.error ?? discarding.error ?? refusal}</ErrorText>
+      {write.kind === 'check_in' && (
+        <AppText size="small" selectable>
+          {[t('checkIn.summary', { ...write.input }), write.input.note].filter(Boolean).join('\n')}
+        </AppText>
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          look="white"
+          className="flex-1"
+          label={t('unsent.resend')}
+          isBusy={resending.isBusy}
+          onPress={resending.run}
+        />
+        <Button look="white" className="flex-1" label={t('unsent.discard')} onPress={discarding.run} />
+      </View>
+    </Inset>
+  );
+}
+
+/** Writes that the server turned down stay here, with the reason, until the parent decides. */
+export function UnsentWrites(): ReactNode {
+  const entries = useOutbox((all) => all);
+  return entries
+    .filter(({ refusal }) => refusal)
+    .map((entry) => <RefusedWrite key={entry.key} entry={entry} />);
+}

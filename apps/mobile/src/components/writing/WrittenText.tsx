@@ -1,0 +1,66 @@
+import type { Writer } from '@sherbet/core/api/fields';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { TextProgress } from '../../hooks/useWrittenText';
+import { AppText, SoftText } from '../basics/AppText';
+import { Button } from '../basics/Button';
+import { Notice } from '../basics/Card';
+import { OfflineNotice, RetryNotice, Skeleton } from '../basics/States';
+
+export function Paragraphs({ text }: { text: string }): ReactNode {
+  return text.split('\n\n').map((paragraph, index) => <AppText key={index}>{paragraph}</AppText>);
+}
+
+/** Ends every screen of generated text. */
+export function Byline({ writer }: { writer: Writer | null | undefined }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-1 px-1">
+      {writer && <SoftText size="caption">{t(`writing.by.${writer}`)}</SoftText>}
+      <SoftText size="caption">{t('disclaimerLine')}</SoftText>
+    </View>
+  );
+}
+
+interface WrittenTextProps extends PropsWithChildren {
+  progress: TextProgress;
+  /** Whether `children` has anything to show. An earlier version stays while a new one is written or fails. */
+  hasText: boolean;
+}
+
+export function WrittenText({ progress, hasText, children }: WrittenTextProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { isWriting, isHeld, error, retry } = progress;
+  return (
+    <>
+      <OfflineNotice text={t(hasText ? 'offline.cachedText' : 'offline.noText')} />
+      {isOnline && isHeld && !hasText && <Notice icon="time-outline">{t('writing.held')}</Notice>}
+      {isOnline && error && <RetryNotice message={error} onRetry={retry} />}
+      {isWriting &&
+        (hasText ? (
+          <Notice icon="create-outline">{t('writing.again')}</Notice>
+        ) : (
+          <Skeleton label={t('writing.first')} />
+        ))}
+      {hasText && children}
+    </>
+  );
+}
+
+export function RegenerateButton({ progress, label }: { progress: TextProgress; label?: string }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <Button
+      look="soft"
+      icon="refresh"
+      label={label ?? t('writing.regenerate')}
+      disabled={!isOnline || progress.isHeld}
+      isBusy={progress.isWriting}
+      onPress={progress.regenerate}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import type { Device } from '../services/device';
+import { requiredContext } from './requiredContext';
+
+export const [DeviceProvider, useDevice] = requiredContext<Device>('device');

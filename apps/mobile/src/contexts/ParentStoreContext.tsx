@@ -1,0 +1,48 @@
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
+import type { Effect } from '../services/effects';
+import type { OutboxEntry } from '../services/outbox';
+import type { ParentStore } from '../services/parentStore';
+import type { Preferences } from '../services/preferences';
+import { expectedEffect } from '../services/queuedWrites';
+import { requiredContext } from './requiredContext';
+
+const [StoreProvider, useParentStore] = requiredContext<ParentStore>('parent store');
+export { useParentStore };
+
+export function ParentStoreProvider({
+  store,
+  children,
+}: PropsWithChildren<{ store: ParentStore }>): ReactNode {
+  useEffect(() => {
+    void store.resume();
+    const replayIf = (isBack: boolean): void => void (isBack && store.outbox.replay());
+    const stops = [onlineManager.subscribe(replayIf), focusManager.subscribe(replayIf)];
+    return () => stops.forEach((stop) => stop());
+  }, [store]);
+
+  return (
+    <StoreProvider value={store}>
+      <QueryClientProvider client={store.queries}>{children}</QueryClientProvider>
+    </StoreProvider>
+  );
+}
+
+export function useOutbox<Selected>(select: (entries: readonly OutboxEntry[]) => Selected): Selected {
+  const { entries } = useParentStore().outbox;
+  return useSyncExternalStore(entries.subscribe, () => select(entries.get()));
+}
+
+/** What the waiting writes will do, in order, to lay over the cache. */
+export function useWaitingEffects(): Effect[] {
+  const entries = useOutbox((all) => all);
+  return useMemo(
+    () => entries.filter(({ refusal }) => !refusal).map(({ write }) => expectedEffect(write)),
+    [entries],
+  );
+}
+
+export function usePreference<Selected>(select: (preferences: Preferences) => Selected): Selected {
+  const { preferences } = useParentStore();
+  return useSyncExternalStore(preferences.subscribe, () => select(preferences.get()));
+}

@@ -1,0 +1,67 @@
+import { addDays } from '@sherbet/core/calendar';
+import { t } from 'i18next';
+import { useEffect, useEffectEvent } from 'react';
+import { useDevice } from '../contexts/DeviceContext';
+import { useFamily } from '../contexts/FamilyContext';
+import { useParentStore, usePreference } from '../contexts/ParentStoreContext';
+import { Failure } from '../services/failure';
+import type { ReminderTarget } from '../services/notifier';
+import { phoneDay } from '../services/phoneClock';
+import { useAppNavigation } from './useAppNavigation';
+import { useToday } from './useToday';
+
+interface ReminderChoice {
+  isOn: boolean;
+  turn(isOn: boolean): Promise<void>;
+  /** Asks for permission if the parent has never been asked. A refusal changes nothing else. */
+  askOnce(): void;
+}
+
+export function useReminderChoice(): ReminderChoice {
+  const { notifier } = useDevice();
+  const { preferences } = useParentStore();
+  const wantsReminders = usePreference((all) => all.wantsReminders);
+  const turn = async (isOn: boolean): Promise<void> => {
+    const isAllowed = isOn && (await notifier.requestPermission());
+    await preferences.save({ wantsReminders: isAllowed });
+    if (isOn && !isAllowed) throw new Failure('refused', t('reminders.denied'));
+  };
+  return {
+    isOn: wantsReminders === true,
+    turn,
+    askOnce: () => void (wantsReminders === null && turn(true).catch(() => undefined)),
+  };
+}
+
+/** Keeps the phone's reminders in step with the family. */
+export function useReminderSchedule(): void {
+  const { notifier } = useDevice();
+  const { children } = useFamily();
+  const today = useToday();
+  const isOn = usePreference(({ wantsReminders }) => wantsReminders === true) && children.length > 0;
+  const isTodayDone = children.every(({ checkIns }) => checkIns.some(({ date }) => date === today));
+  const firstDay = isTodayDone ? addDays(today, 1) : today;
+
+  useEffect(() => {
+    // Home's own prompt remains if the phone will not take them.
+    void Promise.allSettled(
+      isOn ? [notifier.scheduleDaily('20:00', firstDay), notifier.onWeeklyGuide()] : [notifier.cancelAll()],
+    );
+  }, [notifier, isOn, firstDay]);
+}
+
+/** A tap on the daily reminder opens the check-in of a child who has none; the weekly one opens the guide. */
+export function useReminderTaps(): void {
+  const { notifier } = useDevice();
+  const { children, selectedChild } = useFamily();
+  const navigation = useAppNavigation();
+  const open = useEffectEvent((target: ReminderTarget) => {
+    const date = phoneDay(Date.now());
+    const child = [selectedChild, ...children].find(
+      (one) => one && !one.checkIns.some((day) => day.date === date),
+    );
+    if (target === 'check_in' && child) navigation.navigate('CheckIn', { childId: child.id, date });
+    else navigation.popTo('Tabs', { screen: target === 'guide' ? 'Guide' : 'Today' });
+  });
+  useEffect(() => notifier.onOpened((target) => open(target)), [notifier]);
+}

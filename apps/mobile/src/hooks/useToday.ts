@@ -1,0 +1,19 @@
+import type { Day } from '@sherbet/core/calendar';
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { phoneDay } from '../services/phoneClock';
+
+/** Polled, because a timer set for midnight is wrong after a flight or a change of clock. */
+const CHECK_EVERY_MS = 10_000;
+
+function subscribe(listener: () => void): () => void {
+  const timer = setInterval(listener, CHECK_EVERY_MS);
+  const stopWatchingFocus = focusManager.subscribe(listener);
+  return () => {
+    clearInterval(timer);
+    stopWatchingFocus();
+  };
+}
+
+/** The phone's own date, kept current while the app runs. */
+export const useToday = (): Day => useSyncExternalStore(subscribe, () => phoneDay(Date.now()));

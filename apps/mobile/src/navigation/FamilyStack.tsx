@@ -1,0 +1,87 @@
+import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { memo, type ReactNode, useState } from 'react';
+import { ScreenBoundary } from '../components/ScreenBoundary';
+import { type Family, useFamily } from '../contexts/FamilyContext';
+import { useParentStore } from '../contexts/ParentStoreContext';
+import type { StackRoutes } from '../hooks/useAppNavigation';
+import { CheckInScreen } from '../screens/CheckInScreen';
+import { CheckInHistoryScreen } from '../screens/CheckInHistoryScreen';
+import { ChildCheckScreen } from '../screens/ChildCheckScreen';
+import { ChildFormScreen } from '../screens/ChildFormScreen';
+import { ConsentsScreen } from '../screens/ConsentsScreen';
+import { HelpLinesScreen } from '../screens/HelpLinesScreen';
+import { LegalScreen } from '../screens/LegalScreen';
+import { ParentNicknameScreen } from '../screens/ParentNicknameScreen';
+import { ParentSetupScreen } from '../screens/ParentSetupScreen';
+import { PastGuideScreen } from '../screens/PastGuideScreen';
+import { PastGuidesScreen } from '../screens/PastGuidesScreen';
+import { PastReportScreen } from '../screens/PastReportScreen';
+import { ReportScreen } from '../screens/ReportScreen';
+import { ScoreHistoryScreen } from '../screens/ScoreHistoryScreen';
+import { SelfCheckScreen } from '../screens/SelfCheckScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShareResultScreen } from '../screens/ShareResultScreen';
+import { COLOURS } from '../styles/tokens';
+import { FourTabs } from './FourTabs';
+
+const Stack = createStackNavigator<StackRoutes>();
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLOURS.white } };
+
+/** A new parent starts at setup, and a returning one at any check left unfinished. */
+function launchState(
+  { parent, children, selectedChild }: Family,
+  pausedDraftId: string | null,
+): InitialState {
+  if (!parent.nickname) return { routes: [{ name: 'ParentSetup' }] };
+  const unfinished = [selectedChild, ...children].find(
+    (child) => child?.draft && child.draft.id !== pausedDraftId,
+  );
+  return {
+    routes: [
+      { name: 'Tabs' },
+      ...(unfinished ? [{ name: 'ChildCheck', params: { childId: unfinished.id } }] : []),
+    ],
+  };
+}
+
+// `getComponent` leaves a screen's code unloaded until it is first opened.
+const Screens = memo(function Screens({ initialState }: { initialState: InitialState }): ReactNode {
+  return (
+    <NavigationContainer initialState={initialState} theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenLayout={({ children, navigation }) => (
+          <ScreenBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+            {children}
+          </ScreenBoundary>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={FourTabs} />
+        <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
+        <Stack.Screen name="CheckInHistory" getComponent={() => CheckInHistoryScreen} />
+        <Stack.Screen name="ChildCheck" getComponent={() => ChildCheckScreen} />
+        <Stack.Screen name="ChildForm" getComponent={() => ChildFormScreen} />
+        <Stack.Screen name="Consents" getComponent={() => ConsentsScreen} />
+        <Stack.Screen name="HelpLines" getComponent={() => HelpLinesScreen} />
+        <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
+        <Stack.Screen name="ParentNickname" getComponent={() => ParentNicknameScreen} />
+        <Stack.Screen name="ParentSetup" getComponent={() => ParentSetupScreen} />
+        <Stack.Screen name="PastGuide" getComponent={() => PastGuideScreen} />
+        <Stack.Screen name="PastGuides" getComponent={() => PastGuidesScreen} />
+        <Stack.Screen name="PastReport" getComponent={() => PastReportScreen} />
+        <Stack.Screen name="Report" getComponent={() => ReportScreen} />
+        <Stack.Screen name="ScoreHistory" getComponent={() => ScoreHistoryScreen} />
+        <Stack.Screen name="SelfCheck" getComponent={() => SelfCheckScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="ShareResult" getComponent={() => ShareResultScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});
+
+export function FamilyStack(): ReactNode {
+  const [family, { preferences }] = [useFamily(), useParentStore()];
+  const [initialState] = useState(() => launchState(family, preferences.get().pausedDraftId));
+  return <Screens initialState={initialState} />;
+}

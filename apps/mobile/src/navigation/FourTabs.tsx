@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { TabBar } from '../components/frame/TabBar';
+import { ScreenBoundary } from '../components/ScreenBoundary';
+import type { TabRoutes } from '../hooks/useAppNavigation';
+import { useReminderSchedule, useReminderTaps } from '../hooks/useReminders';
+import { CounselScreen } from '../screens/CounselScreen';
+import { GuideScreen } from '../screens/GuideScreen';
+import { RelationsScreen } from '../screens/RelationsScreen';
+import { TodayScreen } from '../screens/TodayScreen';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function Reminders(): null {
+  useReminderSchedule();
+  useReminderTaps();
+  return null;
+}
+
+export function FourTabs(): ReactNode {
+  return (
+    <>
+      <Tabs.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
+        <Tabs.Screen name="Today" component={TodayScreen} />
+        <Tabs.Screen name="Guide" getComponent={() => GuideScreen} />
+        <Tabs.Screen name="Relations" getComponent={() => RelationsScreen} />
+        <Tabs.Screen name="Counsel" getComponent={() => CounselScreen} />
+      </Tabs.Navigator>
+      <Reminders />
+    </>
+  );
+}

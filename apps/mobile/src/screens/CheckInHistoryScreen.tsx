@@ -1,0 +1,71 @@
+import { addDays, type Day, partsOf, toDay } from '@sherbet/core/calendar';
+import { formatDayWithWeekday } from '@sherbet/core/dayText';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Heading, SoftText } from '../components/basics/AppText';
+import { Card } from '../components/basics/Card';
+import { LinkRow } from '../components/basics/Rows';
+import { NotLoaded } from '../components/basics/States';
+import { CheckInSheet } from '../components/checkIn/CheckInSheet';
+import { MonthCalendar } from '../components/checkIn/MonthCalendar';
+import { RatingTrend, TREND_WEEKS } from '../components/checkIn/RatingTrend';
+import { type ChildProps, RoutedChild } from '../components/frame/childScreens';
+import { StackPage } from '../components/frame/StackPage';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useCheckInHistory } from '../hooks/useCheckInHistory';
+import { useToday } from '../hooks/useToday';
+import { notesOf } from '../services/checkInWrites';
+
+function CheckInHistory({ child }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, today] = [useAppNavigation(), useToday()];
+  const [month, setMonth] = useState(() => toDay(partsOf(today).year, partsOf(today).month, 1));
+  const [openDate, setOpenDate] = useState<Day | null>(null);
+  const trendStart = addDays(today, -7 * Math.max(...TREND_WEEKS));
+  const { checkIns, query } = useCheckInHistory(child, month < trendStart ? month : trendStart);
+  const byDate = useMemo(() => new Map(checkIns.map((checkIn) => [checkIn.date, checkIn])), [checkIns]);
+  // The chart is drawn first, and the calendar below it a moment later.
+  const isCalendarDue = useDeferredValue(true, false);
+
+  const noted = checkIns.filter(
+    (checkIn) => checkIn.date.startsWith(month.slice(0, 8)) && notesOf(checkIn).length > 0,
+  );
+  const opened = openDate && byDate.get(openDate);
+  const openDay = (date: Day): void =>
+    byDate.has(date) ? setOpenDate(date) : navigation.navigate('CheckIn', { childId: child.id, date });
+
+  return (
+    <StackPage title={t('history.titleFor', { child: child.nickname })}>
+      <RatingTrend byDate={byDate} today={today} />
+      <NotLoaded query={query} />
+      {isCalendarDue && (
+        <>
+          <MonthCalendar
+            month={month}
+            today={today}
+            byDate={byDate}
+            onMonthChange={setMonth}
+            onDayPress={openDay}
+          />
+          <Card>
+            <Heading>{t('history.notes', partsOf(month))}</Heading>
+            {noted.length === 0 && <SoftText>{t('history.noNotes')}</SoftText>}
+            {noted.map((checkIn) => (
+              <LinkRow
+                key={checkIn.date}
+                label={notesOf(checkIn).join('\n')}
+                detail={formatDayWithWeekday(checkIn.date)}
+                onPress={() => setOpenDate(checkIn.date)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+      {opened && <CheckInSheet checkIn={opened} onClose={() => setOpenDate(null)} />}
+    </StackPage>
+  );
+}
+
+export const CheckInHistoryScreen = (): ReactNode => (
+  <RoutedChild>{(child) => <CheckInHistory child={child} />}</RoutedChild>
+);

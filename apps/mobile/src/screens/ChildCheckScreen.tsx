@@ -1,0 +1,56 @@
+import { formFor, type ObservedBand } from '@sherbet/core/age';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/basics/Button';
+import { ConsentPrompt } from '../components/family/ConsentPrompt';
+import { type ChildProps, RoutedChild } from '../components/frame/childScreens';
+import { StackPage } from '../components/frame/StackPage';
+import { ObservationFlow } from '../components/observation/ObservationFlow';
+import { ObservationPrompt } from '../components/observation/ObservationPrompt';
+import { useFamily } from '../contexts/FamilyContext';
+import { useChildAnswerSheet } from '../hooks/useAnswerSheet';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useToday } from '../hooks/useToday';
+
+function Statements({ child, form }: ChildProps & { form: ObservedBand }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const sheet = useChildAnswerSheet(child, form);
+  return (
+    <ObservationFlow
+      title={t('check.childTitle', { child: child.nickname })}
+      introTitle={t('check.childIntro', { child: child.nickname })}
+      sheet={sheet}
+      onSubmitted={() => {
+        navigation.popToTop();
+        navigation.navigate('Report', { childId: child.id });
+      }}
+      onPause={() => {
+        sheet.pause();
+        navigation.goBack();
+      }}
+    />
+  );
+}
+
+function ChildCheck({ child }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, today] = [useAppNavigation(), useToday()];
+  const hasConsent = useFamily().parent.consents.childData;
+  const form = child.draft?.form ?? formFor(child.birthDate, today);
+  if (form && hasConsent) return <Statements child={child} form={form} />;
+  return (
+    <StackPage title={t('check.childTitle', { child: child.nickname })}>
+      {hasConsent ? <ObservationPrompt child={child} /> : <ConsentPrompt />}
+      <Button
+        look="soft"
+        label={t('common.toHome')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Today' })}
+      />
+    </StackPage>
+  );
+}
+
+export const ChildCheckScreen = (): ReactNode => (
+  <RoutedChild>{(child) => <ChildCheck child={child} />}</RoutedChild>
+);

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formFor } from '@sherbet/core/age';
+import { type ChildInput, childInput } from '@sherbet/core/api/children';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ErrorText } from '../components/basics/AppText';
+import { Button } from '../components/basics/Button';
+import { Card } from '../components/basics/Card';
+import { ConfirmSheet } from '../components/basics/Sheet';
+import { OfflineNotice } from '../components/basics/States';
+import { ChildFields } from '../components/family/ChildFields';
+import { LeaveGuard } from '../components/frame/LeaveGuard';
+import { StackPage } from '../components/frame/StackPage';
+import { useFamily } from '../contexts/FamilyContext';
+import type { ScreenProps } from '../hooks/useAppNavigation';
+import { useChildChanges } from '../hooks/useChildChanges';
+import { useFormSave } from '../hooks/useFormSave';
+import { useToday } from '../hooks/useToday';
+
+export function ChildFormScreen({ navigation, route: { params } }: ScreenProps<'ChildForm'>): ReactNode {
+  const { t } = useTranslation();
+  const [changes, today] = [useChildChanges(), useToday()];
+  const child = useFamily().children.find(({ id }) => id === params?.childId);
+  // Made once, so that saving again after a lost reply adds no second child.
+  const [newId] = useState(randomUUID);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { nickname = '', birthDate = '', sex = null, stageChosenOver, schoolStage } = child ?? {};
+  const defaultValues = { nickname, birthDate, sex, schoolStage: stageChosenOver ? schoolStage : null };
+  const form = useForm<ChildInput>({ resolver: zodResolver(childInput), defaultValues });
+
+  const saving = useFormSave(form, async (values) => {
+    if (params?.childId) {
+      await changes.change(params.childId, values);
+      if (child?.latestSet || !formFor(values.birthDate, today)) return navigation.popTo('Settings');
+      return navigation.replace('ChildCheck', { childId: params.childId });
+    }
+    const { id: childId } = await changes.add({ ...values, id: newId });
+    navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'ChildCheck', params: { childId } }] });
+  });
+
+  const footer = (
+    <>
+      <ErrorText>{saving.error}</ErrorText>
+      <Button label={t('common.save')} isBusy={saving.isBusy} onPress={saving.run} />
+    </>
+  );
+  return (
+    <StackPage
+      title={t(params?.childId ? 'child.editTitle' : 'child.addTitle')}
+      lead={t('child.lead')}
+      footer={footer}
+    >
+      <Card>
+        <ChildFields form={form} />
+      </Card>
+      <OfflineNotice text={t('offline.form')} />
+      {params?.isFirst && <Button look="plain" label={t('child.skip')} onPress={navigation.goBack} />}
+      {child && <Button look="danger" label={t('child.delete')} onPress={() => setIsDeleting(true)} />}
+      {child && isDeleting && (
+        <ConfirmSheet
+          isDestructive
+          title={t('child.deleteTitle', { child: child.nickname })}
+          message={t('child.deleteText')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => changes.remove(child.id).then(() => navigation.popTo('Settings'))}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+      <LeaveGuard isDirty={form.formState.isDirty} />
+    </StackPage>
+  );
+}

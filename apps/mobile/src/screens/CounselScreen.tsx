@@ -1,0 +1,84 @@
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button, IconButton } from '../components/basics/Button';
+import { ConfirmSheet } from '../components/basics/Sheet';
+import { NotLoaded } from '../components/basics/States';
+import { Composer } from '../components/counsel/Composer';
+import { MessageList } from '../components/counsel/MessageList';
+import { StarterQuestions } from '../components/counsel/StarterQuestions';
+import { ThreadBanner } from '../components/counsel/ThreadBanner';
+import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
+import { KeyboardRoom } from '../components/frame/Page';
+import { TabHeader } from '../components/frame/TabHeader';
+import { type TabRoutes, useAppNavigation } from '../hooks/useAppNavigation';
+import { useCounselThread } from '../hooks/useCounselThread';
+import { useAddToTypedMessage } from '../hooks/useTypedMessage';
+
+function Counsel({ child }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [thread, addToTyped] = [useCounselThread(child.id), useAddToTypedMessage(child.id)];
+  const [isClearing, setIsClearing] = useState(false);
+  const isEmpty = thread.messages.length + thread.unsent.length === 0;
+
+  // The guide's ask button arrives with the opening of a question.
+  const { setParams } = useNavigation<BottomTabNavigationProp<TabRoutes, 'Counsel'>>();
+  const starter = useRoute<RouteProp<TabRoutes, 'Counsel'>>().params?.starter;
+  useEffect(() => {
+    if (!starter) return;
+    addToTyped(starter);
+    setParams({ starter: undefined });
+  }, [starter, addToTyped, setParams]);
+
+  return (
+    <KeyboardRoom>
+      <TabHeader />
+      <View className="flex-row items-center justify-between border-b border-line pr-2">
+        <Button
+          look="plain"
+          icon="call-outline"
+          label={t('safety.link')}
+          onPress={() => navigation.navigate('HelpLines')}
+          className="shrink"
+        />
+        {!isEmpty && (
+          <IconButton icon="trash-outline" label={t('counsel.clear')} onPress={() => setIsClearing(true)} />
+        )}
+      </View>
+      <ThreadBanner childId={child.id} thread={thread} />
+      <View className="flex-1 bg-mist">
+        {isEmpty ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="bg-white"
+            contentContainerClassName="gap-2 px-5 pb-4 pt-2"
+          >
+            {thread.query.data ? (
+              <StarterQuestions child={child} onAsk={thread.ask} />
+            ) : (
+              <NotLoaded query={thread.query} />
+            )}
+          </ScrollView>
+        ) : (
+          <MessageList thread={thread} onEdit={addToTyped} />
+        )}
+      </View>
+      <Composer childId={child.id} isSending={thread.sending.isBusy} onSend={thread.ask} />
+      {isClearing && (
+        <ConfirmSheet
+          isDestructive
+          title={t('counsel.clearTitle')}
+          message={t('counsel.clearText')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => thread.clear().then(() => setIsClearing(false))}
+          onClose={() => setIsClearing(false)}
+        />
+      )}
+    </KeyboardRoom>
+  );
+}
+
+export const CounselScreen = (): ReactNode => <SelectedChildTab view={Counsel} />;

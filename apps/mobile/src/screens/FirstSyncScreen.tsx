@@ -1,0 +1,29 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Heading } from '../components/basics/AppText';
+import { Button } from '../components/basics/Button';
+import { NotLoaded } from '../components/basics/States';
+import { Page } from '../components/frame/Page';
+import { HeaderBar } from '../components/frame/StackPage';
+import { useParentSession } from '../contexts/ParentSessionContext';
+import { useParentStore } from '../contexts/ParentStoreContext';
+
+/** Shown between signing in and the first reply, when the phone has nothing cached. */
+export function FirstSyncScreen({ query }: { query: UseQueryResult }): ReactNode {
+  const { t } = useTranslation();
+  const [session, store] = [useParentSession(), useParentStore()];
+  const header = (
+    <HeaderBar>
+      <Heading className="pl-2">{t('appName')}</Heading>
+    </HeaderBar>
+  );
+  return (
+    <Page header={header}>
+      <NotLoaded query={query} />
+      {query.isError && (
+        <Button look="plain" label={t('account.signOut')} onPress={() => void session.signOut(store)} />
+      )}
+    </Page>
+  );
+}

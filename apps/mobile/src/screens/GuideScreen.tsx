@@ -1,0 +1,31 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choices } from '../components/basics/Choices';
+import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
+import { Page } from '../components/frame/Page';
+import { TabHeader } from '../components/frame/TabHeader';
+import { StageGuideView } from '../components/guide/StageGuideView';
+import { WeeklyGuideView } from '../components/guide/WeeklyGuideView';
+import { useParentStore } from '../contexts/ParentStoreContext';
+
+const VIEWS = ['weekly', 'stage'] as const;
+
+function Guides({ child }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const store = useParentStore();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('weekly');
+  return (
+    <Page isTab header={<TabHeader />} onRefresh={() => store.refresh(child.id)}>
+      <Choices
+        look="segments"
+        label={t('tabs.Guide')}
+        value={view}
+        onChange={setView}
+        options={VIEWS.map((value) => ({ value, label: t(`guide.views.${value}`) }))}
+      />
+      {view === 'weekly' ? <WeeklyGuideView child={child} /> : <StageGuideView child={child} />}
+    </Page>
+  );
+}
+
+export const GuideScreen = (): ReactNode => <SelectedChildTab view={Guides} />;

@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { parentInput } from '@sherbet/core/api/account';
+import { TEXT_LIMITS } from '@sherbet/core/text';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ErrorText } from '../components/basics/AppText';
+import { Button } from '../components/basics/Button';
+import { FormText } from '../components/basics/Fields';
+import { LeaveGuard } from '../components/frame/LeaveGuard';
+import { StackPage } from '../components/frame/StackPage';
+import { useFamily } from '../contexts/FamilyContext';
+import type { ScreenProps } from '../hooks/useAppNavigation';
+import { useFormSave } from '../hooks/useFormSave';
+import { useParentChanges } from '../hooks/useParentChanges';
+
+export function ParentNicknameScreen({ navigation }: ScreenProps<'ParentNickname'>): ReactNode {
+  const { t } = useTranslation();
+  const { saveNickname } = useParentChanges();
+  const defaultValues = { nickname: useFamily().parent.nickname };
+  const form = useForm({
+    resolver: zodResolver(parentInput.pick({ nickname: true }).required()),
+    defaultValues,
+  });
+  const saving = useFormSave(form, ({ nickname }) =>
+    saveNickname(nickname).then(() => navigation.popTo('Settings')),
+  );
+  return (
+    <StackPage title={t('parent.editNickname')}>
+      <FormText
+        control={form.control}
+        name="nickname"
+        label={t('parent.nickname')}
+        limit={TEXT_LIMITS.nickname}
+      />
+      <ErrorText>{saving.error}</ErrorText>
+      <Button label={t('common.save')} isBusy={saving.isBusy} onPress={saving.run} />
+      <LeaveGuard isDirty={form.formState.isDirty} />
+    </StackPage>
+  );
+}

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { consentsSchema } from '@sherbet/core/api/account';
+import { nicknameField } from '@sherbet/core/api/fields';
+import { TEXT_LIMITS } from '@sherbet/core/text';
+import { t } from 'i18next';
+import { type ReactNode, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { ErrorText } from '../components/basics/AppText';
+import { Button } from '../components/basics/Button';
+import { Card } from '../components/basics/Card';
+import { Field, FormText } from '../components/basics/Fields';
+import { CheckRow } from '../components/basics/Rows';
+import { ConsentChoices } from '../components/family/ConsentChoices';
+import { StackPage } from '../components/frame/StackPage';
+import { useFamily } from '../contexts/FamilyContext';
+import { useParentSession } from '../contexts/ParentSessionContext';
+import { useParentStore } from '../contexts/ParentStoreContext';
+import type { ScreenProps } from '../hooks/useAppNavigation';
+import { useFormSave } from '../hooks/useFormSave';
+import { useParentChanges } from '../hooks/useParentChanges';
+
+const setupSchema = z.object({
+  nickname: nicknameField,
+  consents: consentsSchema.refine(({ childData, sensitiveData }) => childData && sensitiveData, {
+    error: () => t('consent.required'),
+  }),
+});
+
+export function ParentSetupScreen({ navigation }: ScreenProps<'ParentSetup'>): ReactNode {
+  const [{ parent }, changes] = [useFamily(), useParentChanges()];
+  const [session, store] = [useParentSession(), useParentStore()];
+  const [wantsSelfCheck, setWantsSelfCheck] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(setupSchema),
+    defaultValues: { nickname: '', consents: parent.consents },
+  });
+
+  const saving = useFormSave(form, async ({ nickname, consents }) => {
+    await changes.saveConsents(consents);
+    await changes.saveNickname(nickname);
+    const next = [{ name: 'Tabs' }, { name: 'ChildForm', params: { isFirst: true } }] as const;
+    navigation.reset({ routes: wantsSelfCheck ? [...next, { name: 'SelfCheck' }] : [...next] });
+  });
+
+  const footer = (
+    <>
+      <ErrorText>{saving.error}</ErrorText>
+      <Button label={t('common.next')} isBusy={saving.isBusy} onPress={saving.run} />
+    </>
+  );
+  return (
+    <StackPage title={t('parent.setupTitle')} lead={t('parent.setupLead')} footer={footer}>
+      <Card>
+        <FormText
+          control={form.control}
+          name="nickname"
+          label={t('parent.nickname')}
+          placeholder={t('parent.nicknamePlaceholder')}
+          limit={TEXT_LIMITS.nickname}
+        />
+        <Controller
+          control={form.control}
+          name="consents"
+          render={({ field, fieldState }) => (
+            <Field label={t('consent.heading')} error={fieldState.error?.message}>
+              <ConsentChoices value={field.value} onChange={field.onChange} />
+            </Field>
+          )}
+        />
+      </Card>
+      <Card>
+        <CheckRow
+          label={t('parent.alsoSelfCheck')}
+          detail={t('parent.alsoSelfCheckDetail')}
+          isOn={wantsSelfCheck}
+          onChange={setWantsSelfCheck}
+        />
+      </Card>
+      <Button look="plain" label={t('parent.otherAccount')} onPress={() => void session.signOut(store)} />
+    </StackPage>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NotLoaded } from '../components/basics/States';
+import { RoutedChild } from '../components/frame/childScreens';
+import { StackPage } from '../components/frame/StackPage';
+import { GuideBody } from '../components/guide/GuideBody';
+import { Byline } from '../components/writing/WrittenText';
+import type { ScreenProps } from '../hooks/useAppNavigation';
+import { usePastGuide } from '../hooks/useWeeklyGuide';
+
+export function PastGuideScreen({ route: { params } }: ScreenProps<'PastGuide'>): ReactNode {
+  const { t } = useTranslation();
+  const { guide, query } = usePastGuide(params.childId, params.weekStart);
+  return (
+    <RoutedChild>
+      {(child) => (
+        <StackPage title={t('guide.pastTitleFor', { child: child.nickname })}>
+          <NotLoaded query={query} />
+          {guide && <GuideBody guide={guide} />}
+          <Byline writer={guide?.writer} />
+        </StackPage>
+      )}
+    </RoutedChild>
+  );
+}

@@ -1,0 +1,89 @@
+import type { SubmittedSet } from '@sherbet/core/api/observations';
+import { type ReactNode, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdBanner } from '../components/AdBanner';
+import { Button } from '../components/basics/Button';
+import { Card } from '../components/basics/Card';
+import { LinkRow } from '../components/basics/Rows';
+import { type ChildProps, RoutedChild } from '../components/frame/childScreens';
+import { StackPage } from '../components/frame/StackPage';
+import { ProfileGraph } from '../components/hexagon/ProfileGraph';
+import { ObservationPrompt } from '../components/observation/ObservationPrompt';
+import { ReportSections } from '../components/report/ReportSections';
+import { formatObservedDay, TypeCard } from '../components/report/TypeCard';
+import { Byline, RegenerateButton, WrittenText } from '../components/writing/WrittenText';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useLatestReport } from '../hooks/useLatestReport';
+
+function ReportText({ child }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { report, ...progress } = useLatestReport(child);
+  const childId = child.id;
+  const earlier = report ? null : child.report;
+  return (
+    <>
+      <WrittenText progress={progress} hasText={report !== null}>
+        {report?.sections && <ReportSections sections={report.sections} />}
+        <RegenerateButton progress={progress} />
+      </WrittenText>
+      <Button
+        icon="share-outline"
+        label={t('share.open')}
+        onPress={() => navigation.navigate('ShareResult', { childId })}
+      />
+      <Card>
+        {earlier && (
+          <LinkRow
+            icon="document-text-outline"
+            label={t('report.earlier')}
+            detail={formatObservedDay(earlier.observedAt)}
+            onPress={() => navigation.navigate('PastReport', { childId, reportId: earlier.id })}
+          />
+        )}
+        <LinkRow
+          icon="analytics-outline"
+          label={t('scores.title')}
+          onPress={() => navigation.navigate('ScoreHistory', { childId })}
+        />
+        <LinkRow
+          icon="refresh"
+          label={t(child.draft ? 'check.resume' : 'check.retake')}
+          onPress={() => navigation.navigate('ChildCheck', { childId })}
+        />
+      </Card>
+      <AdBanner />
+      <Byline writer={report?.writer} />
+    </>
+  );
+}
+
+function LatestResult({ child, set }: ChildProps & { set: SubmittedSet }): ReactNode {
+  // The scoop and hexagon are drawn first, and the long text a moment later.
+  const isTextDue = useDeferredValue(true, false);
+  return (
+    <>
+      <TypeCard typeKey={set.typeKey} observedAt={set.submittedAt}>
+        <ProfileGraph set={set} name={child.nickname} />
+      </TypeCard>
+      {isTextDue && <ReportText child={child} />}
+    </>
+  );
+}
+
+export function ReportScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RoutedChild>
+      {(child) => (
+        <StackPage title={t('report.title', { child: child.nickname })}>
+          {child.latestSet ? (
+            <LatestResult child={child} set={child.latestSet} />
+          ) : (
+            <ObservationPrompt child={child} />
+          )}
+        </StackPage>
+      )}
+    </RoutedChild>
+  );
+}

@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SoftText } from '../components/basics/AppText';
+import { Button } from '../components/basics/Button';
+import { Card } from '../components/basics/Card';
+import { StackPage } from '../components/frame/StackPage';
+import { Hexagon } from '../components/hexagon/Hexagon';
+import { ObservationFlow } from '../components/observation/ObservationFlow';
+import { useFamily } from '../contexts/FamilyContext';
+import { useParentAnswerSheet } from '../hooks/useAnswerSheet';
+import type { ScreenProps } from '../hooks/useAppNavigation';
+
+export function SelfCheckScreen({ navigation }: ScreenProps<'SelfCheck'>): ReactNode {
+  const { t } = useTranslation();
+  const [{ parent }, sheet] = [useFamily(), useParentAnswerSheet()];
+  const [isAnswering, setIsAnswering] = useState(!parent.selfScores || sheet.answers.some(Boolean));
+  if (parent.selfScores && !isAnswering) {
+    return (
+      <StackPage
+        title={t('parent.selfCheck')}
+        footer={<Button label={t('check.retake')} onPress={() => setIsAnswering(true)} />}
+      >
+        <Card>
+          <Hexagon scores={parent.selfScores} name={parent.nickname} />
+        </Card>
+        <SoftText>{t('parent.selfCheckRough')}</SoftText>
+      </StackPage>
+    );
+  }
+  return (
+    <ObservationFlow
+      title={t('parent.selfCheck')}
+      introTitle={t('check.parentIntro')}
+      sheet={sheet}
+      onSubmitted={navigation.goBack}
+      onPause={navigation.goBack}
+    />
+  );
+}

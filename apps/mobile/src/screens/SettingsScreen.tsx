@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorText, Eyebrow } from '../components/basics/AppText';
+import { Card } from '../components/basics/Card';
+import { LinkRow, SwitchRow } from '../components/basics/Rows';
+import { StackPage } from '../components/frame/StackPage';
+import { AccountCard } from '../components/settings/AccountCard';
+import { AdRemovalCard } from '../components/settings/AdRemovalCard';
+import { FamilyCard } from '../components/settings/FamilyCard';
+import type { ScreenProps } from '../hooks/useAppNavigation';
+import { useExport } from '../hooks/useExport';
+import { useReminderChoice } from '../hooks/useReminders';
+import { useTask } from '../hooks/useTask';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  const [reminders, exporting] = [useReminderChoice(), useExport()];
+  const turning = useTask(reminders.turn);
+  return (
+    <StackPage title={t('settings.title')}>
+      <FamilyCard />
+      <Card>
+        <SwitchRow
+          label={t('reminders.toggle')}
+          detail={t('reminders.detail')}
+          isOn={reminders.isOn}
+          onChange={turning.run}
+        />
+        <ErrorText>{turning.error}</ErrorText>
+      </Card>
+      <AdRemovalCard />
+      <Card>
+        <Eyebrow role="heading">{t('settings.data')}</Eyebrow>
+        <LinkRow
+          icon="shield-checkmark-outline"
+          label={t('consent.title')}
+          onPress={() => navigation.navigate('Consents')}
+        />
+        <LinkRow
+          icon="download-outline"
+          label={t('settings.exportAll')}
+          disabled={exporting.isBusy}
+          onPress={() => exporting.run('json')}
+        />
+        <LinkRow
+          icon="grid-outline"
+          label={t('settings.exportCheckIns')}
+          disabled={exporting.isBusy}
+          onPress={() => exporting.run('csv')}
+        />
+        <ErrorText>{exporting.error}</ErrorText>
+      </Card>
+      <Card>
+        <Eyebrow role="heading">{t('settings.about')}</Eyebrow>
+        <LinkRow
+          icon="call-outline"
+          label={t('safety.link')}
+          onPress={() => navigation.navigate('HelpLines')}
+        />
+        <LinkRow
+          icon="information-circle-outline"
+          label={t('legal.disclaimer.title')}
+          onPress={() => navigation.navigate('Legal', { page: 'disclaimer' })}
+        />
+        <LinkRow
+          icon="lock-closed-outline"
+          label={t('legal.privacy.title')}
+          onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+        />
+      </Card>
+      <AccountCard />
+    </StackPage>
+  );
+}

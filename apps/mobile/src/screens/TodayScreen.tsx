@@ -1,0 +1,53 @@
+import { formatAge, STAGE_LABELS } from '@sherbet/core/age';
+import { formatDayWithWeekday } from '@sherbet/core/dayText';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AdBanner } from '../components/AdBanner';
+import { Eyebrow, Heading } from '../components/basics/AppText';
+import { Pill } from '../components/basics/Card';
+import { OfflineNotice } from '../components/basics/States';
+import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
+import { Page } from '../components/frame/Page';
+import { TabHeader } from '../components/frame/TabHeader';
+import { SafetyBanner } from '../components/SafetyBanner';
+import { CheckInCard } from '../components/today/CheckInCard';
+import { MainActionCard } from '../components/today/MainActionCard';
+import { ProfileCard } from '../components/today/ProfileCard';
+import { StageQuestion } from '../components/today/StageQuestion';
+import { UnsentWrites } from '../components/today/UnsentWrites';
+import { useFamily } from '../contexts/FamilyContext';
+import { useParentStore } from '../contexts/ParentStoreContext';
+import { useNoteConcerns } from '../hooks/useNoteConcerns';
+import { useToday } from '../hooks/useToday';
+
+function Today({ child }: ChildProps): ReactNode {
+  const { t } = useTranslation();
+  const [{ parent }, store, today] = [useFamily(), useParentStore(), useToday()];
+  const concerns = useNoteConcerns(child);
+  return (
+    <Page
+      isTab
+      header={<TabHeader />}
+      onRefresh={() => Promise.all([store.outbox.replay(), store.refresh()])}
+    >
+      <View className="flex-row flex-wrap items-end justify-between gap-2">
+        <View className="shrink">
+          <Eyebrow>{formatDayWithWeekday(today)}</Eyebrow>
+          <Heading size="page">{t('today.greeting', { name: parent.nickname })}</Heading>
+        </View>
+        <Pill label={`${formatAge(child.birthDate, today)} · ${STAGE_LABELS[child.schoolStage]}`} />
+      </View>
+      <OfflineNotice />
+      {concerns && <SafetyBanner concerns={concerns} text={t('safety.inNote')} />}
+      <UnsentWrites />
+      <CheckInCard child={child} />
+      <ProfileCard child={child} />
+      <MainActionCard child={child} />
+      <StageQuestion child={child} />
+      {!concerns && <AdBanner />}
+    </Page>
+  );
+}
+
+export const TodayScreen = (): ReactNode => <SelectedChildTab view={Today} />;

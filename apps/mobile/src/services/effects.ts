@@ -1,0 +1,64 @@
+import type { Parent } from '@sherbet/core/api/account';
+import type { CheckIn } from '@sherbet/core/api/checkIns';
+import type { WeeklyGuide } from '@sherbet/core/api/guides';
+import type { ChildOverview, Home } from '@sherbet/core/api/home';
+import type { ObservationSet, SubmittedSet } from '@sherbet/core/api/observations';
+import type { Day } from '@sherbet/core/calendar';
+import { type ActionMark, mapSections } from '@sherbet/core/guide';
+
+/** A change to what the screens show. The same code lays a waiting write over the cache and settles a sent one. */
+export type Effect =
+  | { kind: 'day'; childId: string; date: Day; checkIn: CheckIn | null }
+  | { kind: 'set'; childId: string; set: ObservationSet }
+  | { kind: 'mark'; childId: string; weekStart: Day; actionId: string; mark: ActionMark | null }
+  | { kind: 'parent'; changes: Partial<Parent> };
+
+export function onCheckIns(checkIns: CheckIn[], childId: string, effect: Effect): CheckIn[] {
+  if (effect.kind !== 'day' || effect.childId !== childId) return checkIns;
+  return [
+    ...checkIns.filter(({ date }) => date > effect.date),
+    ...(effect.checkIn ? [effect.checkIn] : []),
+    ...checkIns.filter(({ date }) => date < effect.date),
+  ];
+}
+
+export function onGuide(guide: WeeklyGuide, effect: Effect): WeeklyGuide {
+  const { actions, childId, weekStart } = guide;
+  if (effect.kind !== 'mark' || !actions || effect.childId !== childId || effect.weekStart !== weekStart)
+    return guide;
+  const marked = mapSections((section) =>
+    actions[section].id === effect.actionId ? { ...actions[section], mark: effect.mark } : actions[section],
+  );
+  return { ...guide, actions: marked };
+}
+
+const isSubmitted = (set: ObservationSet): set is SubmittedSet => set.status === 'submitted';
+
+function withSet(child: ChildOverview, set: ObservationSet): ChildOverview {
+  const { latestSet, draft } = child;
+  if (!isSubmitted(set)) return latestSet?.id === set.id ? child : { ...child, draft: set };
+  const isOlder = latestSet && latestSet.id !== set.id && latestSet.submittedAt > set.submittedAt;
+  const result = isOlder ? {} : { latestSet: set, scores: set.scores, typeKey: set.typeKey };
+  return { ...child, ...result, draft: draft?.id === set.id ? null : draft };
+}
+
+export const withChild = (
+  home: Home,
+  childId: string,
+  change: (child: ChildOverview) => ChildOverview,
+): Home => ({
+  ...home,
+  children: home.children.map((child) => (child.id === childId ? change(child) : child)),
+});
+
+export function onHome(home: Home, effect: Effect): Home {
+  if (effect.kind === 'parent') return { ...home, parent: { ...home.parent, ...effect.changes } };
+  return withChild(home, effect.childId, (child) => {
+    if (effect.kind === 'set') return withSet(child, effect.set);
+    return {
+      ...child,
+      checkIns: onCheckIns(child.checkIns, child.id, effect),
+      guide: child.guide && onGuide(child.guide, effect),
+    };
+  });
+}

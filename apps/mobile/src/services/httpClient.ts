@@ -1,0 +1,41 @@
+import type { ErrorReply } from '@sherbet/core/api/fields';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { Failure, unreachable } from './failure';
+
+export const REQUEST_LIMIT_MS = 20_000;
+
+export type Send = <Reply>(request: AxiosRequestConfig, token?: string) => Promise<Reply>;
+
+const isErrorReply = (body: unknown): body is ErrorReply =>
+  typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+
+/** A Wi-Fi login page or a proxy can answer with any status, so only our own kind of reply counts. */
+function accept(response: AxiosResponse<unknown>): AxiosResponse {
+  const { status, data, headers, config } = response;
+  if (status === 200) {
+    const isCsv = String(headers['content-type']).startsWith('text/csv');
+    if (config.responseType === 'text' ? isCsv : typeof data === 'object' && data !== null) return response;
+  }
+  if (status < 400 || !isErrorReply(data)) throw unreachable();
+  const kind =
+    status >= 500 || status === 408 ? 'retry' : ({ 401: 'signed_out', 429: 'busy' } as const)[status];
+  throw new Failure(kind ?? 'refused', data.message, data.field);
+}
+
+/** The app's one axios client. Every failure leaves it as a `Failure`. */
+export function createHttpClient(baseURL: string, limitMs = REQUEST_LIMIT_MS): Send {
+  const client = axios.create({ baseURL, validateStatus: null });
+  client.interceptors.response.use(accept, () => Promise.reject(unreachable()));
+
+  return async <Reply>(request: AxiosRequestConfig, token?: string): Promise<Reply> => {
+    // Our own timer: the platform's timeout does not fire on every stalled connection.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), limitMs);
+    try {
+      const headers = token ? { Authorization: `Bearer ${token}` } : {};
+      return (await client.request({ ...request, headers, signal: deadline.signal })).data as Reply;
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}

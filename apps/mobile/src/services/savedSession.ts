@@ -1,0 +1,54 @@
+import { outboxPrefix } from './outbox';
+import { preferencesKey } from './preferences';
+import { CACHE_ROOT } from './replyCache';
+import { pack, type PhoneStorage, removeUnder, unpack } from './storage';
+
+const OWNER_KEY = 'signed-in-parent';
+
+export interface SavedSession {
+  token: string;
+  parentId: string;
+}
+
+/** The keychain, or its twin on the web. */
+export interface Vault {
+  read(): Promise<string | null>;
+  write(text: string): Promise<void>;
+  erase(): Promise<void>;
+}
+
+interface Keeping {
+  vault: Vault;
+  storage: PhoneStorage;
+}
+
+/** The keychain outlives an uninstall, so a token counts only if this install's storage names the same parent. */
+export async function loadSession({ vault, storage }: Keeping): Promise<SavedSession | null> {
+  const [secret, owner] = await Promise.all([
+    vault.read().catch(() => null),
+    storage.getItem(OWNER_KEY).catch(() => null),
+  ]);
+  const session = unpack<SavedSession>(secret);
+  return session && session.parentId === unpack<string>(owner) ? session : null;
+}
+
+/** Whatever an earlier session left in the cache goes first. */
+export async function saveSession({ vault, storage }: Keeping, session: SavedSession): Promise<void> {
+  await removeUnder(storage, CACHE_ROOT);
+  await vault.write(pack(session));
+  await storage.setItem(OWNER_KEY, pack(session.parentId));
+}
+
+/** Unsent writes stay under their parent for the next sign-in, unless the account itself is gone. */
+export async function forgetSession(
+  { vault, storage }: Keeping,
+  parentId: string,
+  isAccountGone: boolean,
+): Promise<void> {
+  await Promise.allSettled([
+    vault.erase(),
+    storage.multiRemove([OWNER_KEY, ...(isAccountGone ? [preferencesKey(parentId)] : [])]),
+    removeUnder(storage, CACHE_ROOT),
+    isAccountGone && removeUnder(storage, outboxPrefix(parentId)),
+  ]);
+}
