@@ -16,6 +16,8 @@ const AFTER_CONSONANT: Record<string, string> = {
   예요: '이에요',
   라면: '이라면',
   라서: '이라서',
+  라고: '이라고',
+  라는: '이라는',
   로: '으로',
 };
 const AFTER_VOWEL = Object.fromEntries(

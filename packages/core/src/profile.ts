@@ -7,6 +7,8 @@ const NOISE_POINTS = 10;
 export const TRUSTED_GAP = 30;
 
 export const mayBeStrength = (score: number): boolean => score >= 40;
+/** Below this most answers were 가끔 or less, so the axis is not said to show often. */
+export const showsOften = (score: number): boolean => score >= 65;
 export const mayBeGrowthPoint = (score: number): boolean => score <= 75;
 
 /** What can honestly be said of six rough scores. */

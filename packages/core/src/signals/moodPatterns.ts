@@ -4,9 +4,9 @@ import type { Signal } from './signal';
 import { mean, standardGap, toTenths } from './statistics';
 import { staysLow } from './weekSignals';
 
-const FOLLOWS_SLEEP = { history: 21, daysEachSide: 5, points: 0.6, standardErrors: 2.5 };
+const FOLLOWS_SLEEP = { history: 21, daysEachSide: 5, points: 0.5, standardErrors: 2.3 };
 const WEEKDAY = { history: 21, days: 4, points: 0.9, standardErrors: 2.9 };
-const LONG_LOW = { days: 8, span: 11 };
+const LONG_LOW = { days: 8, span: 11, weekMean: 2.5 };
 
 interface PatternDay extends RatedDay {
   /** 0 for the seven days that end on the newest check-in, 1 for the seven before, and so on. */
@@ -58,7 +58,8 @@ function findLongLow(days: PatternDay[]): Signal | null {
   const [newest, oldest] = [fortnight[0], fortnight.at(-1)];
   if (!newest || !oldest || fortnight.length < LONG_LOW.days) return null;
   if (daysBetween(oldest.date, newest.date) < LONG_LOW.span) return null;
-  if (![0, 1].every((week) => staysLow(moodsOf(fortnight.filter((day) => day.week === week))))) return null;
+  const weekMeans = [0, 1].map((week) => mean(moodsOf(fortnight.filter((day) => day.week === week))));
+  if (!staysLow(moodsOf(fortnight)) || Math.max(...weekMeans) > LONG_LOW.weekMean) return null;
   return {
     measure: 'mood',
     kind: 'long_low',

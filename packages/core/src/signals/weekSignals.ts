@@ -3,7 +3,7 @@ import type { Signal } from './signal';
 import { mean, standardGap, toTenths } from './statistics';
 
 const SHIFT = { recentDays: 3, earlierDays: 7, points: 0.8, standardErrors: 2.55 };
-const LOW = { days: 3, rating: 2, share: 0.7, mean: 2.3 };
+const LOW = { days: 3, rating: 2, share: 0.55, mean: 2.3 };
 const SWINGS = { days: 5, meanStep: 2, range: 3 };
 
 export function findShift(measure: Measure, recent: number[], earlier: number[]): Signal | null {
