@@ -14,7 +14,7 @@ export interface AnsweredStatement {
   answer: number;
 }
 
-/** The statements that speak most for an axis, or least: those tied for its highest or lowest answer. */
+/** The statements that speak most for an axis, or least: those answered 자주 or more (별로 or less), else the nearest. */
 export function tellingStatements(
   observed: Observed,
   axis: Axis,
@@ -23,8 +23,12 @@ export function tellingStatements(
   const answered = itemsOf(observed.form)
     .filter((item) => item.axis === axis)
     .map(({ text, slot }) => ({ text, answer: observed.answers[slot] ?? 0 }));
-  const extreme = (end === 'highest' ? Math.max : Math.min)(...answered.map(({ answer }) => answer));
-  return answered.filter(({ answer }) => answer === extreme);
+  const answers = answered.map(({ answer }) => answer);
+  return answered.filter(({ answer }) =>
+    end === 'highest'
+      ? answer >= Math.min(4, Math.max(...answers))
+      : answer <= Math.max(2, Math.min(...answers)),
+  );
 }
 
 export const suitsAge = ({ ages }: { ages: readonly [number, number] }, age: number): boolean =>

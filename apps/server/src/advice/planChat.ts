@@ -1,5 +1,5 @@
 import type { Axis, Scores } from '@sherbet/core/axes';
-import { readProfile } from '@sherbet/core/profile';
+import { readProfile, showsOften } from '@sherbet/core/profile';
 import type { Concern } from '@sherbet/core/safety/concerns';
 import { screenForConcerns } from '@sherbet/core/safety/screen';
 import { type Topic, TOPIC_LABELS, TOPICS } from '@sherbet/core/topics';
@@ -55,7 +55,10 @@ function planAdvice(
   const earlier = titlesGiven(adviceGiven, topic);
   const advice = adviceAt(topic, age).find(({ title }) => !earlier.includes(title)) ?? null;
   // Each strength is drawn on once a topic, or its sentence would repeat.
-  const axis = scores && advice && readProfile(scores).strengths[earlier.length];
+  const axis =
+    scores &&
+    advice &&
+    readProfile(scores).strengths.filter((one) => showsOften(scores[one]))[earlier.length];
   return {
     kind: 'advice',
     topic,

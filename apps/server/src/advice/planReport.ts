@@ -1,5 +1,5 @@
 import { AXES, type Axis, type Scores } from '@sherbet/core/axes';
-import { mayBeStrength, type ProfileReading, readProfile } from '@sherbet/core/profile';
+import { mayBeStrength, type ProfileReading, readProfile, showsOften } from '@sherbet/core/profile';
 import phrases from './content/report.json';
 import { type AnsweredStatement, type Observed, tellingStatements } from './observed';
 import type { PickVariant } from './variety';
@@ -28,7 +28,8 @@ export function planReport(observed: Observed, pick: PickVariant): ReportPlan {
   const atAge = (axis: Axis): (typeof phrases)[Axis]['bands'][typeof form] => phrases[axis].bands[form];
   const point = (axis: Axis, end: 'highest' | 'lowest'): AxisPoint => {
     const telling = tellingStatements(observed, axis, end);
-    const text = pick(telling.map((statement) => statement.text));
+    const extreme = (end === 'highest' ? Math.max : Math.min)(...telling.map(({ answer }) => answer));
+    const text = pick(telling.filter(({ answer }) => answer === extreme).map((statement) => statement.text));
     return {
       axis,
       score: scores[axis],
@@ -46,7 +47,7 @@ export function planReport(observed: Observed, pick: PickVariant): ReportPlan {
     leading: reading.leading.map((axis) => {
       const isStrength = reading.strengths.includes(axis);
       // Half-way up the scale is a leaning only beside something lower.
-      const isMarked = isStrength && !(reading.isEven && scores[axis] <= 60);
+      const isMarked = isStrength && !(reading.isEven && !showsOften(scores[axis]));
       return {
         ...point(axis, 'highest'),
         isStrength,

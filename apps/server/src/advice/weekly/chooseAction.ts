@@ -4,16 +4,22 @@ import { mayBeGrowthPoint, mayBeStrength, readProfile } from '@sherbet/core/prof
 import { suitsAge } from '../observed';
 import { stableHash } from '../variety';
 import { type Card, CARDS } from './cards';
-import type { Finding } from './findings';
+import { type Finding, findingAnsweredBy, isDownturn } from './findings';
+import { freshVerdicts, isVerdict } from './lessons';
 import type { PastAction } from './pastActions';
 
 const REST_WEEKS = { child: 16, infant: 8 };
-/** A card that helped may come back after this many weeks. */
-const ENCORE_AFTER_WEEKS = 5;
-/** A lasting finding gets a new action this often. */
-const ANSWER_EVERY_WEEKS = 3;
+/**
+ * A card that helped may come back early after this many weeks, in one guide out of so many. It comes
+ * more often only when no fresh card fits the child or answers a new signal.
+ */
+const ENCORE = { afterWeeks: 8, everyWeeks: 4 };
+/** A lasting signal gets a new action this often. Each cue has few cards, so they are spread out. */
+const ANSWER_EVERY_WEEKS = { downturn: 2, other: 4 };
 /** How long a mark steers its own section. The newest marked week steers all four. */
 const MARK_WEEKS = 8;
+/** More of an approach that helped, but never a whole guide of it. */
+const MOST_OF_ONE_APPROACH = 2;
 
 export interface Situation {
   seed: string;
@@ -24,12 +30,6 @@ export interface Situation {
   past: PastAction[];
   /** Already chosen for this guide. */
   chosen: Card[];
-}
-
-/** How an earlier mark shaped the choice. */
-export interface Lesson {
-  kind: 'encore' | 'same_approach' | 'other_approach';
-  card: Card;
 }
 
 const shelves = new Map<string, Card[]>();
@@ -49,25 +49,48 @@ function usesOf(scores: Scores): Map<Axis, Card['use']> {
   ]);
 }
 
-const FIT = { newFinding: 0, dueFinding: 1, profile: 2, answeredFinding: 3, age: 4, otherAxis: 5 };
+const FIT = {
+  newFinding: 0,
+  standIn: 1,
+  encoreForNews: 2,
+  dueFinding: 3,
+  profile: 4,
+  otherUse: 5,
+  answeredFinding: 6,
+  extraEncore: 7,
+  age: 8,
+  otherAxis: 9,
+  spare: 10,
+};
+
+function fitOfCue(finding: Finding, { scores, findings, past }: Situation): number {
+  const urgency = findings.indexOf(finding) / findings.length;
+  if (findings.some(({ cue, weeks }) => cue === finding.cue && weeks === 1)) return FIT.newFinding + urgency;
+  const every = isDownturn(finding) ? ANSWER_EVERY_WEEKS.downturn : ANSWER_EVERY_WEEKS.other;
+  // Each week's note is news, however many weeks its subject has come up.
+  const isAnswered =
+    'signal' in finding && past.some(({ card, weeksAgo }) => card.cue === finding.cue && weeksAgo < every);
+  if (!isAnswered) return FIT.dueFinding + urgency;
+  // Without scores every ordinary card fits as well, and the cue's few cards are kept for its next spell.
+  return scores ? FIT.answeredFinding : FIT.spare;
+}
 
 /** Lower is better; null rules the card out. */
-function fitRater({ scores, findings, past }: Situation): (card: Card) => number | null {
+function fitRater(situation: Situation): (card: Card) => number | null {
+  const { scores, findings } = situation;
   const uses = scores && usesOf(scores);
-  return ({ cue, axis, use }) => {
-    if (cue) {
-      const place = findings.findIndex((finding) => finding.cue === cue);
-      if (place < 0) return null;
-      const urgency = place / findings.length;
-      if (findings.some((finding) => finding.cue === cue && finding.weeks === 1))
-        return FIT.newFinding + urgency;
-      const isAnswered = past.some(({ card, weeksAgo }) => card.cue === cue && weeksAgo < ANSWER_EVERY_WEEKS);
-      return isAnswered ? FIT.answeredFinding : FIT.dueFinding + urgency;
-    }
+  const fitOfAxis = ({ axis, use }: Card): number | null => {
     if (!axis) return FIT.age;
     if (!scores) return FIT.otherAxis;
     if (uses?.get(axis) === use) return FIT.profile;
-    return (use === 'strength' ? mayBeStrength : mayBeGrowthPoint)(scores[axis]) ? FIT.otherAxis : null;
+    if (!(use === 'strength' ? mayBeStrength : mayBeGrowthPoint)(scores[axis])) return null;
+    return uses?.has(axis) ? FIT.otherUse : FIT.otherAxis;
+  };
+  return (card) => {
+    const finding = findingAnsweredBy(card, findings);
+    if (card.cue) return finding && fitOfCue(finding, situation);
+    const fit = fitOfAxis(card);
+    return finding && fit !== null ? FIT.standIn + fit / (FIT.otherAxis + 1) : fit;
   };
 }
 
@@ -76,48 +99,57 @@ function compareRanks(a: number[], b: number[]): number {
   return (a[differing] ?? 0) - (b[differing] ?? 0);
 }
 
-function marksThatSteer(
-  section: GuideSection,
-  past: PastAction[],
-): { newest: PastAction[]; own: PastAction[] } {
-  const marked = past.filter(({ mark, weeksAgo }) => weeksAgo <= MARK_WEEKS && mark && mark !== 'not_tried');
-  return {
-    newest: marked.filter(({ weeksAgo }) => weeksAgo === marked[0]?.weeksAgo),
-    own: marked.filter(({ card }) => card.section === section),
-  };
+function hasEncoreWithin(weeks: number, { past, chosen }: Situation): boolean {
+  const lately = past.filter(({ weeksAgo }) => weeksAgo < weeks);
+  return [...chosen.map((card) => ({ card, weeksAgo: 0 })), ...lately].some(({ card, weeksAgo }) =>
+    past.some((action) => action.card === card && action.mark === 'helped' && action.weeksAgo > weeksAgo),
+  );
 }
 
 export function chooseCard(section: GuideSection, situation: Situation): Card {
-  const { seed, age, past, chosen } = situation;
+  const { seed, age, findings, past, chosen } = situation;
   const rateFit = fitRater(situation);
   const restWeeks = age < 2 ? REST_WEEKS.infant : REST_WEEKS.child;
-  const { newest, own } = marksThatSteer(section, past);
+  const verdicts = past.filter((action) => action.weeksAgo <= MARK_WEEKS && isVerdict(action));
+  const failed = freshVerdicts(verdicts).filter(({ mark }) => mark === 'not_helped');
+  const helped = freshVerdicts(past).filter(({ mark }) => mark === 'helped');
   const inSection = past.filter(({ card }) => card.section === section);
   const lastWeek = inSection[0]?.card;
-  const hasEncore = chosen.some((card) =>
-    past.some((action) => action.card === card && action.mark === 'helped'),
-  );
+  const isEncoreDue = !hasEncoreWithin(ENCORE.everyWeeks, situation);
+  const mayEncore = !hasEncoreWithin(1, situation);
+  const isHardWeek = findings.some((finding) => finding.section === section && isDownturn(finding));
 
+  /** Compared in order, lowest first: the promises to the parent, then fit, then marks, then variety. */
   const rank = (card: Card, fit: number): number[] => {
     const last = inSection.find((action) => action.card === card);
-    const isEncore = !hasEncore && last?.mark === 'helped' && last.weeksAgo >= ENCORE_AFTER_WEEKS;
-    const isResting = last !== undefined && last.weeksAgo <= restWeeks && !isEncore;
+    const hasHelped = last?.mark === 'helped';
+    const weeksAgo = last?.weeksAgo ?? Infinity;
+    const isReady = hasHelped && mayEncore && weeksAgo >= ENCORE.afterWeeks;
+    const isDue = isReady && isEncoreDue;
+    const answersNews = fit < FIT.encoreForNews;
+    const isResting = weeksAgo <= restWeeks && !isDue;
+    const fillsIn = isResting && (answersNews ? hasHelped : isReady && fit < FIT.extraEncore);
+    const fitAsFillIn = answersNews ? FIT.encoreForNews : FIT.extraEncore;
+    const restLeft = isResting && !fillsIn ? restWeeks + 1 - weeksAgo : 0;
     const withApproach = ({ card: other }: PastAction): boolean => other.approach === card.approach;
-    const ownMark = own.find(withApproach)?.mark;
-    const newestMarks = newest.filter(withApproach).map(({ mark }) => mark);
+    const ownMark = verdicts.find((action) => action.card.section === section && withApproach(action))?.mark;
+    const alikeChosen = chosen.filter(({ approach }) => approach === card.approach).length;
     return [
-      isResting ? restWeeks + 1 - last.weeksAgo : 0,
-      Number(newestMarks.includes('not_helped')),
+      hasHelped ? 0 : restLeft,
+      Number(failed.some(withApproach)),
+      restLeft,
       Number(last?.mark === 'not_helped'),
-      fit,
+      fillsIn ? fitAsFillIn : fit,
       Number(ownMark === 'not_helped'),
-      -Number(isEncore && card.approach !== lastWeek?.approach),
+      Number(alikeChosen >= MOST_OF_ONE_APPROACH),
+      Number(isHardWeek && card.use === 'grow'),
+      -Number(helped.some(withApproach) && (alikeChosen === 0 || ownMark === 'helped')),
+      -Number(isDue),
       -Number(ownMark === 'helped'),
-      -Number(newestMarks.includes('helped')),
       Number(last !== undefined),
       chosen.filter(({ axis }) => axis && axis === card.axis).length,
       Number(card.axis !== null && card.axis === lastWeek?.axis),
-      chosen.filter(({ approach }) => approach === card.approach).length,
+      alikeChosen,
       stableHash(seed + card.id),
     ];
   };
@@ -130,17 +162,4 @@ export function chooseCard(section: GuideSection, situation: Situation): Card {
     .sort((a, b) => compareRanks(a.rank, b.rank));
   if (!best) throw new Error('The library has no card for this section and age');
   return best.card;
-}
-
-export function lessonBehind(card: Card, past: PastAction[]): Lesson | null {
-  if (past.find((action) => action.card === card)?.mark === 'helped') return { kind: 'encore', card };
-  const { newest, own } = marksThatSteer(card.section, past);
-  const alike = [...own, ...newest].find((action) => action.card.approach === card.approach);
-  if (alike?.mark === 'helped') return { kind: 'same_approach', card: alike.card };
-  const dropped = newest.find(
-    (action) => action.card.section === card.section && action.mark === 'not_helped',
-  );
-  return dropped && dropped.card.approach !== card.approach
-    ? { kind: 'other_approach', card: dropped.card }
-    : null;
 }

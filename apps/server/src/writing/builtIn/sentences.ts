@@ -14,5 +14,8 @@ export function scored(axis: Axis, scores: Scores, pair?: Parameters<typeof with
   return `${label}(${scores[axis]}점)${pair ? withParticle(label, pair).slice(label.length) : ''}`;
 }
 
+export const inTurn = <T>(variants: readonly T[], turn: number): T | undefined =>
+  variants[turn % variants.length];
+
 export const answered = ({ text, answer }: AnsweredStatement): string =>
   `${quoted(text)} 문항에 ${quoted(answerLabel(answer))}라고 답하셨어요.`;

@@ -39,7 +39,7 @@ function adviceReply({ topic, opening, isFollowUp, earlier, advice, fit, seekHel
     ),
     advice.text,
     fit &&
-      `{아이}는 ${withParticle(AXIS_LABELS[fit.axis], '이/가')} ${fit.score}점으로 자주 보이는 편이에요. ${fit.text}`,
+      `{아이}는 ${withParticle(AXIS_LABELS[fit.axis], '이/가')} ${fit.score}점으로 돋보이는 편이에요. ${fit.text}`,
   );
 }
 

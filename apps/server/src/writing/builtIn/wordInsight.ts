@@ -1,5 +1,6 @@
 import { AXIS_LABELS } from '@sherbet/core/axes';
 import { withParticle } from '@sherbet/core/particles';
+import { showsOften } from '@sherbet/core/profile';
 import type { InsightPlan, InsightPoint } from '../../advice/planInsight';
 import { paragraphs, scored, sentences } from './sentences';
 
@@ -9,11 +10,11 @@ function fact({ kind, axis, who }: InsightPoint, plan: InsightPlan): string {
   const [name, scores] = who === 'child' ? ['{아이}', plan.child] : [other, plan.other ?? plan.child];
   switch (kind) {
     case 'gap':
-      return `${withParticle(label, '은/는')} {아이} ${plan.child[axis]}점, ${other} ${plan.other?.[axis]}점으로 서로 다르게 나타나요.`;
+      return `${withParticle(label, '은/는')} {아이}가 ${plan.child[axis]}점, ${other}${plan.kind === 'sibling' ? '가' : '이'} ${plan.other?.[axis]}점으로 차이가 나요.`;
     case 'shared':
-      return `두 사람 모두 ${withParticle(label, '이/가')} 앞서는 편이에요.`;
+      return `${withParticle(label, '은/는')} 두 사람이 함께 지닌 힘이에요.`;
     case 'leads':
-      return `${name}에게서는 ${scored(axis, scores, '이/가')} 자주 보여요.`;
+      return `${name}에게서는 ${scored(axis, scores, '이/가')} ${showsOften(scores[axis]) ? '자주' : '때때로'} 보여요.`;
     case 'quiet':
       return `${scored(axis, scores, '은/는')} 조용한 편이에요.`;
   }

@@ -15,7 +15,8 @@ export function wordStage({ study, career, fitted, isInfant }: StagePlan): {
     studyStrategy: paragraphs(
       study,
       ...strengths.map(
-        ({ axis, study: advice }) => `${scored(axis, scores, '을/를')} 살려 보세요. ${advice}`,
+        ({ axis, study: advice }, place) =>
+          `${place === 0 ? `${scored(axis, scores, '을/를')} 살려 보세요.` : `${scored(axis, scores)}도 배우는 힘이 돼요.`} ${advice}`,
       ),
       ...quiet.map(
         ({ axis, study: advice }) => `${scored(axis, scores, '은/는')} 곁에서 받쳐 주세요. ${advice}`,
@@ -24,7 +25,8 @@ export function wordStage({ study, career, fitted, isInfant }: StagePlan): {
     careerDirection: paragraphs(
       career,
       ...strengths.map(
-        ({ axis, career: advice }) => `${AXIS_LABELS[axis]}에서 실마리를 찾아볼 수 있어요. ${advice}`,
+        ({ axis, career: advice }, place) =>
+          `${AXIS_LABELS[axis]}${place === 0 ? '에서 실마리를 찾아볼 수 있어요' : '도 좋은 출발점이에요'}. ${advice}`,
       ),
     ),
   };

@@ -1,15 +1,17 @@
 import { type Measure, MEASURES, type RatedDay } from '@sherbet/core/checkIns';
 import { formatDayRange } from '@sherbet/core/dayText';
+import { answerLabel } from '@sherbet/core/forms';
 import { GUIDE_SECTIONS, type GuideSection } from '@sherbet/core/guide';
 import { quoted, withParticle } from '@sherbet/core/particles';
 import { readProfile } from '@sherbet/core/profile';
-import { mean } from '@sherbet/core/signals/statistics';
+import { mean, toTenths } from '@sherbet/core/signals/statistics';
 import { tellingStatements } from '../../advice/observed';
-import { APPROACH_LABELS } from '../../advice/weekly/cards';
-import type { Lesson } from '../../advice/weekly/chooseAction';
+import { isPattern } from '../../advice/weekly/findings';
+import type { PastAction } from '../../advice/weekly/pastActions';
 import type { PlannedAction, WeekPlan } from '../../advice/weekly/planWeek';
-import { answered, scored, sentences } from './sentences';
-import { measureName, nameFinding, points, wordFinding, worthSaying } from './wordFindings';
+import { answered, inTurn, sentences } from './sentences';
+import { alsoSeen, headline, measureName, points, wordFinding, worthSaying } from './wordFindings';
+import { wordWhy } from './wordReasons';
 
 export type WeekWording = Record<'summary' | `${GuideSection}Seen` | `${GuideSection}Why`, string>;
 
@@ -28,11 +30,27 @@ const MEASURES_OF: Partial<Record<GuideSection, Measure[]>> = {
 };
 /** With fewer check-ins than this, no trend is spoken of. */
 const ENOUGH = { recent: 3, baseline: 7 };
+/** A reader would take a difference this large for a change, so the text says that it is not yet one. */
+const EYE_CATCHING_POINTS = 0.6;
 
-const average = (days: RatedDay[], measure: Measure): string => points(mean(days.map((day) => day[measure])));
-const inTurn = <T>(variants: readonly T[], turn: number): T | undefined => variants[turn % variants.length];
+const meanOf = (days: RatedDay[], measure: Measure): number =>
+  toTenths(mean(days.map((day) => day[measure])));
+const average = (days: RatedDay[], measure: Measure): string => points(meanOf(days, measure));
+const canCompare = ({ checkIns, baseline }: WeekPlan): boolean =>
+  checkIns.length >= ENOUGH.recent && baseline.length >= ENOUGH.baseline;
 
-function summary({ checkIns, baseline, findings, observed, age }: WeekPlan): string {
+function steadiness({ checkIns, baseline }: WeekPlan): string {
+  const moved = MEASURES.filter(
+    (measure) =>
+      toTenths(Math.abs(meanOf(checkIns, measure) - meanOf(baseline, measure))) >= EYE_CATCHING_POINTS,
+  );
+  return moved.length === 0
+    ? '평소와 견주어 뚜렷한 변화는 없었어요.'
+    : `${moved.map(measureName).join(', ')} 점수가 평소와 조금 다르지만, 달라졌다고 말하기는 아직 일러요.`;
+}
+
+function restsOn(plan: WeekPlan): string {
+  const { checkIns, findings, actions, mainSection, observed, age } = plan;
   const [newest, oldest] = [checkIns[0], checkIns.at(-1)];
   if (!newest || !oldest) {
     const source = observed ? '관찰 체크 점수만으로' : `${age < 2 ? '아기의' : '아이의'} 나이만 보고`;
@@ -41,114 +59,88 @@ function summary({ checkIns, baseline, findings, observed, age }: WeekPlan): str
   const averages = MEASURES.map((measure) => `${measureName(measure)} ${average(checkIns, measure)}`).join(
     ', ',
   );
-  const [first] = findings;
-  const canCompare = checkIns.length >= ENOUGH.recent && baseline.length >= ENOUGH.baseline;
+  const signals = worthSaying(findings).filter((finding) => 'signal' in finding);
+  const ofThisWeek = signals.filter((finding) => !isPattern(finding));
+  const focus =
+    signals.find(({ section }) => section === mainSection) ?? ofThisWeek[0] ?? actions[mainSection].answers;
+  const elsewhere = ofThisWeek.find(({ section }) => section !== focus?.section);
   return sentences(
     `${formatDayRange(oldest.date, newest.date)}의 기록 ${checkIns.length}개를 살펴봤어요.`,
     `${checkIns.length > 1 ? '평균은 ' : ''}${averages}이에요.`,
-    first && `이번 주에는 ${withParticle(nameFinding(first), '을/를')} 먼저 살펴요.`,
-    !first && canCompare && '그 전 4주와 견주어 뚜렷한 변화는 없었어요.',
-    !canCompare && '기록이 더 쌓이면 {아이}의 평소 모습과 견주어 알려 드려요.',
+    ofThisWeek.length === 0 && canCompare(plan) && steadiness(plan),
+    focus && headline(focus),
+    elsewhere && alsoSeen(elsewhere.signal),
+    !canCompare(plan) && '기록이 더 쌓이면 {아이}의 평소 모습과 견주어 알려 드려요.',
   );
 }
 
-function seenInRatings(measures: Measure[], { checkIns, baseline }: WeekPlan): string {
-  const isFew = checkIns.length < ENOUGH.recent;
+const markRemembered = ({ card, mark }: PastAction): string =>
+  `${quoted(card.title, '이/가')} ${mark === 'helped' ? '도움이 됐다는' : '잘 맞지 않았다는'} 표시는 앞으로 활동을 고를 때 참고할게요.`;
+
+function seenInRatings(measures: Measure[], plan: WeekPlan): string {
+  const { checkIns, baseline } = plan;
+  const usual = (measure: Measure): string =>
+    canCompare(plan) ? `(평소 ${average(baseline, measure)})` : '';
   const stated = measures.map(
     (measure) =>
-      `${withParticle(measureName(measure), '은/는')} ${checkIns.length > 1 ? '평균 ' : ''}${average(checkIns, measure)}`,
+      `${withParticle(measureName(measure), '은/는')} ${checkIns.length > 1 ? '평균 ' : ''}${average(checkIns, measure)}${usual(measure)}`,
   );
-  const usual = measures.map((measure) => average(baseline, measure)).join(', ');
-  return sentences(
-    `${stated.join(', ')}이었어요.`,
-    isFew && '아직 기록이 적어 흐름을 말하기는 일러요.',
-    !isFew && baseline.length >= ENOUGH.baseline && `그 전 4주에는 ${usual}이었어요.`,
-  );
+  return `${stated.join(', ')}이었어요.`;
 }
 
 function seenInAnswers(
   { card, basis }: PlannedAction,
-  { observed, age, weekNumber }: WeekPlan,
-  turn: number,
-): string {
-  if (!observed) {
-    return age < 2
-      ? '두 돌 전에는 기질 점수 없이, 이맘때 아이들의 모습을 바탕으로 살펴요.'
-      : '아직 관찰 체크 전이라 또래 아이들의 모습을 바탕으로 살폈어요.';
-  }
-  const axis = basis === 'age' || !card.axis ? readProfile(observed.scores).leading[0] : card.axis;
-  const statement = inTurn(
-    tellingStatements(observed, axis, basis === 'grow' ? 'lowest' : 'highest'),
-    weekNumber + turn,
-  );
-  return statement ? `관찰 체크에서 ${answered(statement)}` : '';
-}
-
-function seen(section: GuideSection, plan: WeekPlan): string {
-  const findings = worthSaying(plan.findings).filter((finding) => finding.section === section);
-  const isListlessBaby = plan.age < 2 && findings.some(({ cue }) => cue === 'energy_down');
-  if (findings.length > 0) return sentences(...findings.map(wordFinding), isListlessBaby && SEE_A_DOCTOR);
-  const measures = MEASURES_OF[section];
-  if (measures && plan.checkIns.length > 0) return seenInRatings(measures, plan);
-  return seenInAnswers(plan.actions[section], plan, GUIDE_SECTIONS.indexOf(section));
-}
-
-function reason(
-  { card, basis, answers }: PlannedAction,
   { observed, age }: WeekPlan,
   turn: number,
 ): string | undefined {
-  if (answers) return `${withParticle(nameFinding(answers), '을/를')} 보고 고른 활동이에요.`;
-  if (basis === 'age' || !card.axis || !observed) {
-    return age === 0 ? '돌 전 아기와 하기 좋은 활동이에요.' : `만 ${age}세 무렵에 잘 맞는 활동이에요.`;
-  }
-  const [subject, object] = [
-    scored(card.axis, observed.scores, '은/는'),
-    scored(card.axis, observed.scores, '을/를'),
-  ];
-  const { isEven, growthPoints } = readProfile(observed.scores);
-  if (basis === 'strength') {
-    if (isEven) return `고르게 나온 여섯 가지 가운데 이번에는 ${object} 써 봐요.`;
+  if (!observed) {
+    const peers = age < 2 ? '이맘때 아기들' : '또래 아이들';
+    const until = age < 2 ? '두 돌 전에는 기질 점수를 매기지 않아서' : '아직 관찰 체크 전이라';
     const ways = [
-      `{아이}의 ${object} 살리는 활동이에요.`,
-      `${subject} {아이}가 편하게 꺼내 쓰는 힘이에요.`,
-      `평소에 보여 준 ${object} 발판으로 삼았어요.`,
+      `${until} ${peers}의 모습을 바탕으로 살폈어요.`,
+      `${peers}에게서 흔히 보이는 모습을 참고했어요.`,
+      `${until} 나이를 기준으로 삼았어요.`,
+      `${peers}이 자라는 흐름에 맞춰 살폈어요.`,
     ];
     return inTurn(ways, turn);
   }
-  if (!growthPoints.includes(card.axis)) return `이번에는 ${object} 가볍게 연습해 봐요.`;
+  const axis = basis === 'age' || !card.axis ? readProfile(observed.scores).leading[0] : card.axis;
+  const statement = inTurn(tellingStatements(observed, axis, basis === 'grow' ? 'lowest' : 'highest'), turn);
+  if (!statement) return undefined;
+  const [asked, answer] = [quoted(statement.text), quoted(answerLabel(statement.answer))];
   const ways = [
-    `아직 조용한 ${object} 부담 없이 연습해요.`,
-    `${subject} {아이}가 천천히 키워 가는 중이에요.`,
-    `${object} 한 뼘 키우는 작은 걸음이에요.`,
+    `관찰 체크에서 ${answered(statement)}`,
+    `${asked} 문항의 답은 ${answer}였어요.`,
+    `관찰 체크의 ${asked} 문항에는 ${answer}를 고르셨어요.`,
+    `${asked} 문항에 남기신 답은 ${answer}예요.`,
   ];
   return inTurn(ways, turn);
 }
 
-function lessonLearnt({ kind, card }: Lesson): string {
-  const approach = quoted(APPROACH_LABELS[card.approach]);
-  switch (kind) {
-    case 'encore':
-      return `전에 도움이 됐다고 하신 ${quoted(card.title, '을/를')} 다시 가져왔어요.`;
-    case 'same_approach':
-      return `${quoted(card.title, '이/가')} 도움이 됐다고 하셔서 같은 ${approach} 방식으로 골랐어요.`;
-    case 'other_approach':
-      return `${quoted(card.title, '은/는')} 잘 맞지 않았다고 하셔서 ${approach} 방식은 뺐어요.`;
-  }
+function seen(section: GuideSection, plan: WeekPlan, turn: number): string {
+  const action = plan.actions[section];
+  // A note that the action has nothing to do with would only puzzle.
+  const findings = worthSaying(plan.findings).filter(
+    (finding) => finding.section === section && ('signal' in finding || action.answers),
+  );
+  const isListlessBaby = plan.age < 2 && findings.some(({ cue }) => cue === 'energy_down');
+  const measures = plan.checkIns.length > 0 && MEASURES_OF[section];
+  if (!measures && findings.length === 0) return sentences(seenInAnswers(action, plan, turn));
+  return sentences(
+    measures && findings.every(isPattern) && seenInRatings(measures, plan),
+    ...findings.map(wordFinding),
+    isListlessBaby && SEE_A_DOCTOR,
+  );
 }
 
 export function wordWeek(plan: WeekPlan): WeekWording {
   const parts = GUIDE_SECTIONS.flatMap((section, place) => {
-    const action = plan.actions[section];
-    const why = sentences(
-      reason(action, plan, plan.weekNumber + place),
-      action.card.benefit,
-      action.lesson && lessonLearnt(action.lesson),
-    );
+    const turn = plan.weekNumber + place;
     return [
-      [`${section}Seen`, seen(section, plan)],
-      [`${section}Why`, why],
+      [`${section}Seen`, seen(section, plan, turn)],
+      [`${section}Why`, wordWhy(plan.actions[section], plan, turn)],
     ];
   });
-  return { summary: summary(plan), ...Object.fromEntries(parts) } as WeekWording;
+  const summary = sentences(restsOn(plan), plan.unspokenMark && markRemembered(plan.unspokenMark));
+  return { summary, ...Object.fromEntries(parts) } as WeekWording;
 }
