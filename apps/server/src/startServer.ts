@@ -23,6 +23,24 @@ export interface RunningServer {
 
 type Surroundings = Partial<Pick<Services, 'now' | 'log' | 'model'>>;
 
+/** The app has given up on a request by then. */
+const DRAIN_MS = 20_000;
+
+/** Closing waits for every connection, and one that was busy would otherwise be kept alive for over a minute. */
+function drainerOf(app: FastifyInstance): () => Promise<void> {
+  let isDraining = false;
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isDraining) void reply.header('connection', 'close');
+    done();
+  });
+  return async () => {
+    isDraining = true;
+    const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+    await app.close();
+    clearTimeout(deadline);
+  };
+}
+
 export async function startServer(
   settings: Settings,
   surroundings: Surroundings = {},
@@ -44,7 +62,7 @@ export async function startServer(
     toClose.push(() => services.jobs.stop());
     await startWorkers(services);
     const app = await buildApp(services);
-    toClose.push(() => app.close());
+    toClose.push(drainerOf(app));
     await app.listen({ host, port: settings.port }).catch((cause: unknown) => {
       throw new StartupError(`Cannot listen on ${host}:${settings.port}. Set PORT to a free port.`, {
         cause,

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { StartupError } from '../startupError';
 import { type Cipher, createCipher } from './cipher';
@@ -10,7 +10,10 @@ export function generatedKey(dataDir: string): string {
   const file = join(dataDir, 'data.key');
   if (!existsSync(file)) {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600, flag: 'wx', flush: true });
+    // Named once written: a crash must not leave an empty file to be taken for the key.
+    const unfinished = `${file}.new`;
+    writeFileSync(unfinished, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+    renameSync(unfinished, file);
   }
   return readFileSync(file, 'utf8').trim();
 }

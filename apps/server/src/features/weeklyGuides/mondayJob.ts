@@ -31,7 +31,7 @@ const firstIdOf = (shard: number, shards: number): string =>
     .toString(16)
     .padStart(8, '0')}-0000-0000-0000-000000000000`;
 
-async function writeBuiltIn({ db, cipher }: Services, page: ChildHistory[], now: number): Promise<void> {
+async function writeBuiltIn({ db, cipher, log }: Services, page: ChildHistory[], now: number): Promise<void> {
   if (page.length === 0) return;
   const today = koreaDay(now);
   const common = {
@@ -42,8 +42,13 @@ async function writeBuiltIn({ db, cipher }: Services, page: ChildHistory[], now:
   } as const;
   const rows: (typeof weeklyGuides.$inferInsert)[] = [];
   for (const child of page) {
-    const { draft, columns } = prepareGuide(child, today, cipher);
-    rows.push({ ...columns(draft.texts), ...common, childId: child.id });
+    try {
+      const { draft, columns } = prepareGuide(child, today, cipher);
+      rows.push({ ...columns(draft.texts), ...common, childId: child.id });
+    } catch (error) {
+      // It would fail again on every retry, and hold up the children after it.
+      log('weekly guide failed', error);
+    }
     await letRequestsThrough();
   }
   await db.transaction(async (tx) => {
