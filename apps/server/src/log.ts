@@ -3,11 +3,14 @@ export type Log = (event: string, error?: unknown, route?: string) => void;
 function describe(error: unknown): object | undefined {
   if (!(error instanceof Error)) return undefined;
   // The stack opens with the message, which may hold SQL parameters or a model's words.
-  const frames = error.stack?.includes(error.message) ? error.stack.split(error.message || '\n').at(-1) : '';
+  const { stack = '', message } = error;
+  const frames = stack.includes(message)
+    ? stack.split('\n').slice(message.split('\n').length).join('\n')
+    : '';
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : 'statusCode' in error ? error.statusCode : undefined,
-    at: frames?.match(/(?<=^ {4}at ).+$/gm)?.slice(0, 6),
+    at: frames.match(/(?<=^ {4}at ).+$/gm)?.slice(0, 6),
     cause: describe(error.cause),
   };
 }

@@ -1,3 +1,4 @@
+import { createPrivateKey, createPublicKey, type KeyObject, X509Certificate } from 'node:crypto';
 import { resolve } from 'node:path';
 import { type Banner, bannerSchema } from '@sherbet/core/api/account';
 import { z } from 'zod';
@@ -52,15 +53,35 @@ export interface Settings {
 
 const text = z.string().optional();
 const count = z.coerce.number().int().min(1);
-const list = text.transform((value) => value?.split(',').map((part) => part.trim()) ?? []);
-const json = z.string().transform((value, context): unknown => {
-  try {
-    return JSON.parse(value);
-  } catch {
-    context.addIssue('Expected JSON');
-    return z.NEVER;
-  }
-});
+const list = text.transform(
+  (value) =>
+    value
+      ?.split(',')
+      .map((part) => part.trim())
+      .filter(Boolean) ?? [],
+);
+const clientIds = text
+  .refine((value) => value === undefined || /[^\s,]/.test(value), 'Expected client ids')
+  .pipe(list);
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'Expected addresses or ranges such as 10.0.0.0/8',
+);
+
+/** A key that cannot be read stops the start, or it would fail every purchase or revocation unnoticed. */
+const readableBy = (read: (value: string) => unknown, expected: string): z.ZodString =>
+  z.string().refine((value) => {
+    try {
+      read(value);
+      return true;
+    } catch {
+      return false;
+    }
+  }, `Expected ${expected}`);
+const json = readableBy(JSON.parse, 'JSON').transform((value): unknown => JSON.parse(value));
+
+export const readPlayKey = (base64: string): KeyObject =>
+  createPublicKey({ key: Buffer.from(base64, 'base64'), format: 'der', type: 'spki' });
 
 const variables = z.object({
   NODE_ENV: text,
@@ -69,22 +90,22 @@ const variables = z.object({
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: text,
   DATA_KEY: z.hex().length(64, 'Expected 64 hex digits (openssl rand -hex 32)').optional(),
-  TRUSTED_PROXIES: list,
+  TRUSTED_PROXIES: list.pipe(z.array(proxy)),
   REQUESTS_PER_MINUTE: count.default(600),
   GENERATIONS_PER_DAY: count.default(200),
-  MODEL_URL: z.url().optional(),
+  MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
   MODEL_NAME: text,
   MODEL_KEY: text,
   MODEL_OPERATOR: text,
-  APPLE_CLIENT_IDS: list,
+  APPLE_CLIENT_IDS: clientIds,
   APPLE_TEAM_ID: text,
   APPLE_KEY_ID: text,
-  APPLE_PRIVATE_KEY: text,
-  GOOGLE_CLIENT_IDS: list,
+  APPLE_PRIVATE_KEY: readableBy(createPrivateKey, 'the text of the .p8 file').optional(),
+  GOOGLE_CLIENT_IDS: clientIds,
   APP_ID: text,
-  APP_STORE_ROOT_CERT: text,
+  APP_STORE_ROOT_CERT: readableBy((pem) => new X509Certificate(pem), 'a PEM certificate').optional(),
   APP_STORE_SANDBOX: z.stringbool().default(false),
-  PLAY_PUBLIC_KEY: text,
+  PLAY_PUBLIC_KEY: readableBy(readPlayKey, 'the base64 key from the Play Console').optional(),
   BANNERS: json.pipe(z.array(bannerSchema)).default([]),
 });
 type Variables = z.infer<typeof variables>;

@@ -12,14 +12,18 @@ const RESIDENT_OR_PHONE_NUMBER = /\d{6}-?\d{7}|01\d[-.\s]?\d{3,4}[-.\s]?\d{4}/g;
 
 const escapePattern = (text: string): string => text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
 
+/** Folds wide and decomposed letters and drops invisible ones, but leaves ㅠㅠ and ㅋㅋ as typed. */
+const fold = (text: string): string =>
+  text.replace(/\p{Cf}/gu, '').replace(/[^ㄱ-ㅣ]+/g, (run) => run.normalize('NFKC'));
+
 /** The ways a parent writes a nickname: 김하늘 also as 하늘, 하늘이 as 하늘, 지우🌸 as 지우. */
 function spellingsOf(nickname: string): string[] {
-  const whole = nickname.normalize('NFKC');
+  const whole = fold(nickname);
   const words = whole.match(/[\p{L}\p{N}]+/gu) ?? [];
   const shortened = words.flatMap((word) => [
     word,
     word.replace(/이$/, ''),
-    word.replace(/^[가-힣](?=[가-힣][^이]$)/, ''),
+    word.replace(/^[가-힣]{1,2}(?=[가-힣][^이]$)/, ''),
   ]);
   return [whole, words.join(''), ...shortened.filter((word) => word.length > 1 && word !== '우리')].filter(
     Boolean,
@@ -51,12 +55,7 @@ export function anonymise(text: string, { child, siblings, parentNickname }: Fam
   );
   const withoutNumbers = [child, ...siblings].reduce(
     (remaining, { birthDate }) => remaining.replace(birthDatePattern(birthDate), '(날짜)'),
-    text
-      .normalize('NFKC')
-      .replace(/\p{Cf}/gu, '')
-      .replace(ID, '(번호)')
-      .replace(RESIDENT_OR_PHONE_NUMBER, '(번호)')
-      .replace(FULL_DATE, '(날짜)'),
+    fold(text).replace(ID, '(번호)').replace(RESIDENT_OR_PHONE_NUMBER, '(번호)').replace(FULL_DATE, '(날짜)'),
   );
   return withoutNumbers.replace(
     names,

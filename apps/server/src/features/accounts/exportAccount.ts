@@ -68,6 +68,10 @@ export async function exportAccount(
   };
 }
 
+/** Excel turns 3/4 or 007 into a date or a number, even inside quotes. */
+const keptAsText = (typed: string): string =>
+  /^\(?\.?\d[\d\s.,:/%()e년월일시분초-]*$/i.test(typed) ? `'${typed}` : typed;
+
 /** The BOM makes Korean Excel read UTF-8, and a note that starts like a formula stays text. */
 export async function exportCheckInsCsv(services: Services, parentId: string): Promise<string> {
   const rows: (string | number)[][] = [
@@ -76,7 +80,12 @@ export async function exportCheckInsCsv(services: Services, parentId: string): P
   for (const child of await childrenOf(services.db, parentId)) {
     for (const checkIn of await listCheckIns(services, child.id, EVERYTHING)) {
       const notes = [checkIn.note, ...checkIn.otherNotes].filter(Boolean).join('\n');
-      rows.push([child.nickname, checkIn.date, ...MEASURES.map((measure) => checkIn[measure]), notes]);
+      rows.push([
+        keptAsText(child.nickname),
+        checkIn.date,
+        ...MEASURES.map((measure) => checkIn[measure]),
+        keptAsText(notes),
+      ]);
     }
   }
   return stringify(rows, {

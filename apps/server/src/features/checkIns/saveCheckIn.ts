@@ -34,6 +34,10 @@ export function checkInSaver({
     sql`case when ${isLater} then excluded.${sql.identifier(name)} else ${column} end`;
   const seen = sql.placeholder('seen');
   const afterLosing = sql`coalesce((${checkIns.notes} - array_remove(${seen}::text[], ${checkIns.noteDigest})) || excluded.notes, ${checkIns.notes})`;
+  const notes = sql`case when ${isLater} then ${unseenNotes(seen)} || excluded.notes else ${afterLosing} end`;
+  // The losing edit's flag stands while a note is kept beside the winner's.
+  const hasOtherNotes = sql`(${notes}) - coalesce(${latest(checkIns.noteDigest, 'note_digest')}, '') <> '{}'::jsonb`;
+  const safetyFlag = sql`case when ${hasOtherNotes} then ${checkIns.safetyFlag} or excluded.safety_flag else ${latest(checkIns.safetyFlag, 'safety_flag')} end`;
   const upsert = db
     .insert(checkIns)
     .values({
@@ -55,9 +59,9 @@ export function checkInSaver({
         energy: latest(checkIns.energy, 'energy'),
         sleep: latest(checkIns.sleep, 'sleep'),
         noteDigest: latest(checkIns.noteDigest, 'note_digest'),
-        safetyFlag: latest(checkIns.safetyFlag, 'safety_flag'),
+        safetyFlag,
         editedAt: latest(checkIns.editedAt, 'edited_at'),
-        notes: sql`case when ${isLater} then ${unseenNotes(seen)} || excluded.notes else ${afterLosing} end`,
+        notes,
         removed: false,
       },
       setWhere: sql`${isLater} or not ${checkIns.removed}`,

@@ -4,6 +4,7 @@ import { fillNamesIn } from '@sherbet/core/particles';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { children, type InsightRow, type ParentRow, relationshipInsights as insights } from '../../db/schema';
+import { requireConsent } from '../accounts/consents';
 import { found } from '../refusal';
 import type { Routes, Services } from '../services';
 import { renewal, statusOf } from '../texts/textSource';
@@ -37,6 +38,7 @@ async function currentInsight(
   subjects: Subjects,
   wasAsked: boolean,
 ): Promise<Insight> {
+  requireConsent(parent, 'childData', services.settings);
   const { kind, child, sibling, basis } = subjects;
   const { values, ...update } = renewal(insights, basis, wasAsked, services.now());
   await requestText(

@@ -13,6 +13,7 @@ import { reportSource } from '../reports/reportSource';
 import { insertReport } from '../reports/queries';
 import type { Services } from '../services';
 import { requestText } from '../texts/writeText';
+import { newestSet } from './queries';
 
 const SETS_PER_CHILD = 1000;
 
@@ -91,7 +92,9 @@ export async function saveSet(services: Services, parent: ParentRow, write: SetW
       .set(changesTo(saved, write))
       .where(eq(observationSets.id, write.id))
       .returning();
-    return saved?.status === 'submitted' ? insertReport(tx, saved, { attempt: 0, now: write.now }) : [];
+    // A set that waited offline while a newer one was submitted must not displace that one's report.
+    if (saved?.status !== 'submitted' || (await newestSet(tx, saved.childId))?.id !== saved.id) return [];
+    return insertReport(tx, saved, { attempt: 0, now: write.now });
   });
   return found(saved);
 }

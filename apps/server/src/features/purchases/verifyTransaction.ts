@@ -1,8 +1,8 @@
-import { createPublicKey, verify, X509Certificate } from 'node:crypto';
+import { verify, X509Certificate } from 'node:crypto';
 import type { StoreTransaction } from '@sherbet/core/api/purchases';
 import { compactVerify, decodeProtectedHeader } from 'jose';
 import { z } from 'zod';
-import type { Settings, StoreSettings } from '../../settings';
+import { readPlayKey, type Settings, type StoreSettings } from '../../settings';
 import { Refusal } from '../refusal';
 
 export const PRODUCT_ID = 'remove_ads';
@@ -63,7 +63,7 @@ function playTransactionId(
   { playPublicKey, appId }: StoreSettings,
 ): string | null {
   if (!playPublicKey) return null;
-  const key = createPublicKey({ key: Buffer.from(playPublicKey, 'base64'), format: 'der', type: 'spki' });
+  const key = readPlayKey(playPublicKey);
   if (!verify('sha1', Buffer.from(data), key, Buffer.from(signature, 'base64'))) return null;
   const { packageName, purchaseToken } = playPayload.parse(JSON.parse(data));
   return packageName === appId ? purchaseToken : null;

@@ -23,7 +23,9 @@ export const reportRoutes: Routes = async (app, { services }) => {
     { schema: { params: childParams, body: reportInput, response } },
     async ({ parent, child, body }) => {
       requireConsent(parent, 'childData', settings);
-      const repeated = body?.id && (await findOwn(child.id, body.id));
+      const findRepeated = async (): ReturnType<typeof findReport> =>
+        body?.id ? findOwn(child.id, body.id) : undefined;
+      const repeated = await findRepeated();
       if (repeated) return presentReport(repeated, child, now());
 
       const set = await newestSet(db, child.id);
@@ -37,11 +39,9 @@ export const reportRoutes: Routes = async (app, { services }) => {
       await requestText(services, { source: reportSource, parent, occasion: 'asked' }, (tx) =>
         insertReport(tx, set, { id: body?.id, attempt, now: now() }),
       );
-      return presentReport(
-        found(await findReport(db, and(ofSet, eq(reports.attempt, attempt)))),
-        child,
-        now(),
-      );
+      // A racing tap may have taken the id or the attempt first.
+      const made = (await findRepeated()) ?? (await findReport(db, and(ofSet, eq(reports.attempt, attempt))));
+      return presentReport(found(made), child, now());
     },
   );
 

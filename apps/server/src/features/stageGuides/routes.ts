@@ -5,6 +5,7 @@ import { fillNamesIn } from '@sherbet/core/particles';
 import { eq } from 'drizzle-orm';
 import { policyNoteFor } from '../../advice/planStage';
 import { type ChildRow, type ParentRow, stageGuides } from '../../db/schema';
+import { requireConsent } from '../accounts/consents';
 import { childParams } from '../children/params';
 import { stageOf } from '../children/queries';
 import { newestSet, scoresKey } from '../observations/queries';
@@ -20,7 +21,8 @@ async function currentStageGuide(
   child: ChildRow,
   occasion: Occasion,
 ): Promise<StageGuide> {
-  const { db } = services;
+  const { db, settings } = services;
+  requireConsent(parent, 'childData', settings);
   const now = services.now();
   const age = adviceAge(child.birthDate, koreaDay(now));
   const basis = `${stageOf(child, now)}|${age < 2}|${scoresKey((await newestSet(db, child.id))?.scores)}`;

@@ -21,8 +21,11 @@ interface Claim {
 /** `asked` is a tap on regenerate or retry; the others are texts that the app needs anyway. */
 export type Occasion = 'asked' | 'viewed' | 'scheduled';
 
+/** Guides and chat draw on check-ins and messages, so withdrawing any consent stops the model. */
 export const modelFor = ({ model, settings }: Services, parent: Author): ModelWriter | null =>
-  hasConsent(parent, 'model', settings) ? model : null;
+  (['model', 'childData', 'sensitiveData'] as const).every((kind) => hasConsent(parent, kind, settings))
+    ? model
+    : null;
 
 async function write(
   services: Services,

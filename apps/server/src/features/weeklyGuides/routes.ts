@@ -1,12 +1,15 @@
 import { dayField, doneSchema } from '@sherbet/core/api/fields';
-import { markInput, pastGuideSchema, weeklyGuideSchema } from '@sherbet/core/api/guides';
+import { markInput, pastGuideSchema, type WeeklyGuide, weeklyGuideSchema } from '@sherbet/core/api/guides';
 import { koreaWeek } from '@sherbet/core/calendar';
 import { and, desc, eq, isNotNull, lt, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { weeklyGuides } from '../../db/schema';
+import { requireConsent } from '../accounts/consents';
 import { childParams } from '../children/params';
 import { found } from '../refusal';
 import type { Routes } from '../services';
+import type { Occasion } from '../texts/writeText';
 import { currentGuide, isGuideOf } from './currentGuide';
 import { markAction } from './markAction';
 import { presentGuide } from './presentGuide';
@@ -14,17 +17,20 @@ import { presentGuide } from './presentGuide';
 const PAST_GUIDES_PER_PAGE = 26;
 
 export const weeklyGuideRoutes: Routes = async (app, { services }) => {
-  const { db, now } = services;
+  const { db, settings, now } = services;
   const schema = { params: childParams, response: { 200: weeklyGuideSchema } };
   const weekParams = childParams.extend({ weekStart: dayField('날짜') });
+  const thisWeek = (
+    { parent, child }: Pick<FastifyRequest, 'parent' | 'child'>,
+    occasion: Occasion,
+  ): Promise<WeeklyGuide> => {
+    requireConsent(parent, 'childData', settings);
+    return currentGuide(services, parent, child, occasion);
+  };
 
-  app.get('/children/:childId/weekly-guide', { schema }, ({ parent, child }) =>
-    currentGuide(services, parent, child, 'viewed'),
-  );
+  app.get('/children/:childId/weekly-guide', { schema }, (request) => thisWeek(request, 'viewed'));
 
-  app.post('/children/:childId/weekly-guide', { schema }, ({ parent, child }) =>
-    currentGuide(services, parent, child, 'asked'),
-  );
+  app.post('/children/:childId/weekly-guide', { schema }, (request) => thisWeek(request, 'asked'));
 
   app.get(
     '/children/:childId/weekly-guides',
@@ -55,8 +61,9 @@ export const weeklyGuideRoutes: Routes = async (app, { services }) => {
   app.get(
     '/children/:childId/weekly-guides/:weekStart',
     { schema: { ...schema, params: weekParams } },
-    async ({ parent, child, params }) => {
-      if (params.weekStart === koreaWeek(now())) return currentGuide(services, parent, child, 'viewed');
+    async (request) => {
+      const { child, params } = request;
+      if (params.weekStart === koreaWeek(now())) return thisWeek(request, 'viewed');
       const [guide] = await db.select().from(weeklyGuides).where(isGuideOf(child.id, params.weekStart));
       return presentGuide(found(guide), child, [], now());
     },
@@ -71,7 +78,8 @@ export const weeklyGuideRoutes: Routes = async (app, { services }) => {
         response: { 200: doneSchema },
       },
     },
-    async ({ child, params, body }) => {
+    async ({ parent, child, params, body }) => {
+      requireConsent(parent, 'childData', settings);
       await markAction(services, child.id, params.weekStart, params.actionId, body);
       return { done: true } as const;
     },
