@@ -1,0 +1,85 @@
+import { expect, it } from 'vitest';
+import {
+  CARING,
+  childOf,
+  fullFamily,
+  jobsDone,
+  newChild,
+  observedChild,
+  refusal,
+  SELF_ANSWERS,
+  serverWithModel,
+  tripleTap,
+} from '../support/scenario';
+
+const { server, model } = serverWithModel();
+
+it('asks for the self-observation before anything else, then for the check', async () => {
+  const child = await newChild(server);
+  expect(await child.compare('parent_child')).toMatchObject(refusal(409, 'needs_self_observation'));
+  await child.parent.call('PATCH', '/me', { selfAnswers: SELF_ANSWERS });
+  const message = '하늘이의 관찰 체크를 먼저 마쳐 주세요.';
+  expect(await child.compare('parent_child')).toMatchObject(refusal(409, 'needs_observation', { message }));
+  await child.observe();
+  const { body } = await child.compare('parent_child');
+  expect(body).toMatchObject({ status: 'ready', text: expect.stringContaining('부모님') });
+  expect((await child.compare('parent_child', child.id, { subjectAId: child.parent.id })).body).toEqual(body);
+});
+
+it('needs two different, observed children for siblings', async () => {
+  const child = await observedChild(server);
+  for (const other of [undefined, child.id]) {
+    expect(await child.compare('sibling', other)).toMatchObject(refusal(409, 'needs_sibling'));
+  }
+  const sibling = await childOf(child.parent, { nickname: '지우' });
+  const message = expect.stringContaining('지우의');
+  expect(await child.compare('sibling', sibling.id)).toMatchObject(
+    refusal(409, 'needs_observation', { message }),
+  );
+});
+
+it('names both siblings, and renews when the scores of either change', async () => {
+  const { parent, sibling, insight } = await fullFamily(server);
+  const read = async () => (await parent.call('GET', `/relationship-insights/${insight.id}`)).body;
+  expect(insight.text).toMatch(/도윤\S* 100점, 서아\S* 0점/);
+  expect(await read()).toEqual(insight);
+  await sibling.observe();
+  expect((await read()).text).toContain('뚜렷하다고 할 만한 기질 차이는 보이지 않아요');
+});
+
+it("renews when the parent's own scores change", async () => {
+  const { parent, child } = await fullFamily(server);
+  const { body: before } = await child.compare('parent_child');
+  await parent.call('PATCH', '/me', { selfAnswers: Array(12).fill(1) });
+  expect((await child.compare('parent_child')).body.text).not.toBe(before.text);
+});
+
+it.each(['child', 'sibling'] as const)('goes when the %s is deleted', async (who) => {
+  const family = await fullFamily(server);
+  await family[who].call('DELETE');
+  expect((await family.parent.call('GET', `/relationship-insights/${family.insight.id}`)).status).toBe(404);
+});
+
+it('is written once for a triple tap, and again on request', async () => {
+  const child = await observedChild(server);
+  const [first, ...others] = await tripleTap(async () => (await child.compare('peer')).body);
+  expect(others).toEqual([first, first]);
+  await child.compare('peer', undefined, { regenerate: true });
+  await jobsDone(server);
+  expect((await child.compare('peer')).body.text).not.toBe(first.text);
+});
+
+it('keeps the earlier text when renewing fails, and retries on the next request but not on a poll', async () => {
+  const child = await observedChild(server, { model: true });
+  async function settled() {
+    const { id } = (await child.compare('peer')).body;
+    await jobsDone(server);
+    return (await child.parent.call('GET', `/relationship-insights/${id}`)).body;
+  }
+  const { text } = await settled();
+  model.play('rateLimited');
+  await child.observe(CARING);
+  expect(await settled()).toMatchObject({ status: 'failed', text });
+  model.play('good');
+  expect(await settled()).toMatchObject({ status: 'ready', text: expect.stringContaining('끈기') });
+});

@@ -1,0 +1,110 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { bandOfAge, SCHOOL_STAGES } from '@sherbet/core/age';
+import { daysEndingOn } from '@sherbet/core/calendar';
+import { itemsOf } from '@sherbet/core/forms';
+import { scoreAnswers } from '@sherbet/core/scoring';
+import { TOPICS } from '@sherbet/core/topics';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { planChat } from '../../src/advice/planChat';
+import { planInsight } from '../../src/advice/planInsight';
+import { planReport } from '../../src/advice/planReport';
+import { planStage } from '../../src/advice/planStage';
+import { variantPicker } from '../../src/advice/variety';
+import { planWeek } from '../../src/advice/weekly/planWeek';
+import { wordChat } from '../../src/writing/builtIn/wordChat';
+import { wordInsight } from '../../src/writing/builtIn/wordInsight';
+import { wordReport } from '../../src/writing/builtIn/wordReport';
+import { wordStage } from '../../src/writing/builtIn/wordStage';
+import { wordWeek } from '../../src/writing/builtIn/wordWeek';
+import { flawIn, flawInPhrase } from '../../src/writing/outputChecks';
+
+// A model that repeats its plan must not be refused, so our own words have to pass the checks on its output.
+const flawsOf = (texts: string[], check = flawIn) =>
+  texts.flatMap((text) => (check(text) ? [`${check(text)}: ${text}`] : []));
+
+const CONTENT = new URL('../../src/advice/content/', import.meta.url);
+const LIBRARY = readdirSync(CONTENT, { recursive: true, encoding: 'utf8' }).filter(
+  (file) => file.endsWith('.json') && !/vocabulary|safety-replies/.test(file),
+);
+
+it.each(LIBRARY)('passes every phrase of %s', (file) => {
+  const [titles, phrases]: string[][] = [[], []];
+  JSON.parse(readFileSync(new URL(file, CONTENT), 'utf8'), (key, value) => {
+    if (typeof value === 'string' && /[가-힣]/.test(value)) (key === 'title' ? titles : phrases).push(value);
+    return value;
+  });
+  expect(phrases).not.toEqual([]);
+  expect([...flawsOf(phrases), ...flawsOf(titles, flawInPhrase)]).toEqual([]);
+});
+
+it.each(['toddler', 'preschooler', 'schoolchild', 'teen'] as const)('passes every %s statement', (form) => {
+  expect(
+    flawsOf(
+      itemsOf(form).map(({ text }) => text),
+      flawInPhrase,
+    ),
+  ).toEqual([]);
+});
+
+it("passes the chat's fixed replies", () => {
+  const replies = [
+    wordChat({ kind: 'medical' }),
+    wordChat({ kind: 'thanks' }),
+    wordChat({ kind: 'unsure', choices: [] }),
+  ];
+  expect(flawsOf(replies)).toEqual([]);
+});
+
+const rating = fc.integer({ min: 1, max: 5 });
+const answerSets = fc
+  .array(
+    fc.oneof(
+      rating.map((level) => Array(5).fill(level)),
+      fc.array(rating, { minLength: 5, maxLength: 5 }),
+    ),
+    { minLength: 6, maxLength: 6 },
+  )
+  .map((byAxis) => byAxis.flat());
+const situations = fc.record({
+  age: fc.integer({ min: 0, max: 19 }),
+  answers: answerSets,
+  otherAnswers: answerSets,
+  days: fc.array(fc.record({ mood: rating, energy: rating, sleep: rating }), { maxLength: 50, size: 'max' }),
+  stage: fc.constantFrom(...SCHOOL_STAGES),
+  chosenTopic: fc.constantFrom(...TOPICS),
+  attempt: fc.nat(5),
+});
+
+it('passes all five built-in texts for any child', () => {
+  const holds = fc.property(
+    situations,
+    ({ age, answers, otherAnswers, days, stage, chosenTopic, attempt }) => {
+      const [pick, today] = [variantPicker('seed', attempt), '2027-01-06'];
+      const set = { form: bandOfAge(age), answers, scores: scoreAnswers(answers) };
+      const [observed, scores] = age < 2 ? [null, null] : [set, set.scores];
+      const checkIns = daysEndingOn(today, days.length)
+        .map((date, i) => ({ date, ...days[i] }))
+        .reverse();
+      const insights = (['sibling', 'parent_child', 'peer'] as const).map((kind) =>
+        planInsight(
+          { kind, age, child: set.scores, other: kind === 'peer' ? null : scoreAnswers(otherAnswers) },
+          pick,
+        ),
+      );
+      const texts = [
+        wordReport(planReport(set, pick)),
+        wordWeek(planWeek({ seed: 'seed', today, age, observed, checkIns, notes: [], trails: [] })),
+        wordStage(planStage(stage, age, scores, pick)),
+        ...insights.map(wordInsight),
+        {
+          reply: wordChat(
+            planChat({ text: '네', chosenTopic, age, scores, adviceGiven: [], lastReply: null }, pick),
+          ),
+        },
+      ];
+      expect(flawsOf(texts.flatMap((text) => Object.values(text)))).toEqual([]);
+    },
+  );
+  fc.assert(holds, { seed: 1, numRuns: 500 });
+});
