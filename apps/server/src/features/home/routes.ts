@@ -11,6 +11,12 @@ import type { Routes } from '../services';
 import { NEWEST_CHECK_INS } from '../weeklyGuides/currentGuide';
 import { presentGuide } from '../weeklyGuides/presentGuide';
 
+/** PostgreSQL plans a statement anew on every call while its limits are parameters. */
+const fixed = <Part extends { limit: number }>(part: Part): Part => ({
+  ...part,
+  limit: sql.raw(`${part.limit}`),
+});
+
 export const homeRoutes: Routes = async (app, { services }) => {
   const { db, cipher, settings } = services;
   // One query, however many children there are.
@@ -19,11 +25,11 @@ export const homeRoutes: Routes = async (app, { services }) => {
       where: eq(children.parentId, sql.placeholder('parentId')),
       orderBy: [asc(children.createdAt), asc(children.id)],
       with: {
-        submittedSets: NEWEST_SUBMITTED,
-        drafts: NEWEST_DRAFT,
-        checkIns: NEWEST_CHECK_INS,
-        readyReports: { ...NEWEST_REPORT, where: eq(reports.status, 'ready'), limit: 1 },
-        reports: { ...NEWEST_REPORT, columns: { content: false }, limit: 1 },
+        submittedSets: fixed(NEWEST_SUBMITTED),
+        drafts: fixed(NEWEST_DRAFT),
+        checkIns: fixed(NEWEST_CHECK_INS),
+        readyReports: fixed({ ...NEWEST_REPORT, where: eq(reports.status, 'ready'), limit: 1 }),
+        reports: fixed({ ...NEWEST_REPORT, columns: { content: false } as const, limit: 1 }),
         guides: { where: eq(weeklyGuides.weekStart, sql.placeholder('weekStart')) },
       },
     })
