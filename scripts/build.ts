@@ -3,11 +3,12 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json';
-import { MOBILE_FOLDER, runExpo } from './expo';
+import { MOBILE_FOLDER } from './expo';
+import { exportPhones } from './phoneBundles';
 import { buildWeb } from './webBuild';
 
 const STAMPS = '.cache/built';
-const NOT_SOURCE = new Set(['node_modules', 'dist', 'test', '.expo', '.cache', 'ios', 'android']);
+const NOT_SOURCE = new Set(['node_modules', 'dist', 'test', 'bench', '.expo', '.cache', 'ios', 'android']);
 
 function filesUnder(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })
@@ -52,12 +53,7 @@ const TARGETS: Record<string, () => Promise<void>> = {
     unlessUpToDate('web', MOBILE_FOLDER, `${MOBILE_FOLDER}/dist/index.html`, () =>
       buildWeb(`${MOBILE_FOLDER}/dist`),
     ),
-  // Hermes ships no compiler for Linux on Arm.
-  phones: () =>
-    runExpo([
-      ...['export', '--platform', 'ios', '--platform', 'android', '--output-dir', '.cache/phones'],
-      ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
-    ]),
+  phones: exportPhones,
 };
 
 for (const name of process.argv.slice(2)) {

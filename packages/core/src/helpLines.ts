@@ -18,7 +18,7 @@ export type HelpNumber = keyof typeof HELP_LINES;
 // Many calls to 109 go unanswered, so it never stands without 1577-0199.
 const LINES_BY_CONCERN: Record<Concern, HelpNumber[]> = {
   suicide: ['109', '1577-0199', '112'],
-  self_harm: ['119', '1577-0199', '1388'],
+  self_harm: ['119', '109', '1577-0199', '1388'],
   parent_crisis: ['109', '1577-0199', '1577-4206'],
   physical_abuse: ['112', '119', '1366'],
   sexual_abuse: ['112', '1366'],

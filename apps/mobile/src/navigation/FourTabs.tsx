@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 import { TabBar } from '../components/frame/TabBar';
 import { ScreenBoundary } from '../components/ScreenBoundary';
 import type { TabRoutes } from '../hooks/useAppNavigation';
@@ -10,6 +12,15 @@ import { RelationsScreen } from '../screens/RelationsScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+/** On the web a tab behind the current one would still take keyboard focus. */
+function TabScene({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </View>
+  );
+}
 
 function Reminders(): null {
   useReminderSchedule();
@@ -23,7 +34,7 @@ export function FourTabs(): ReactNode {
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       >
         <Tabs.Screen name="Today" component={TodayScreen} />
         <Tabs.Screen name="Guide" getComponent={() => GuideScreen} />

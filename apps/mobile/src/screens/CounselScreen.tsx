@@ -3,19 +3,24 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, IconButton } from '../components/basics/Button';
+import { AppText } from '../components/basics/AppText';
+import { IconButton } from '../components/basics/Button';
+import { Icon } from '../components/basics/Icon';
 import { ConfirmSheet } from '../components/basics/Sheet';
 import { NotLoaded } from '../components/basics/States';
+import { Tap } from '../components/basics/Tap';
 import { Composer } from '../components/counsel/Composer';
 import { MessageList } from '../components/counsel/MessageList';
 import { StarterQuestions } from '../components/counsel/StarterQuestions';
 import { ThreadBanner } from '../components/counsel/ThreadBanner';
 import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
 import { KeyboardRoom } from '../components/frame/Page';
+import { HEADER_SCALE } from '../components/frame/StackPage';
 import { TabHeader } from '../components/frame/TabHeader';
 import { type TabRoutes, useAppNavigation } from '../hooks/useAppNavigation';
 import { useCounselThread } from '../hooks/useCounselThread';
 import { useAddToTypedMessage } from '../hooks/useTypedMessage';
+import { COLOURS } from '../styles/tokens';
 
 function Counsel({ child }: ChildProps): ReactNode {
   const { t } = useTranslation();
@@ -37,13 +42,15 @@ function Counsel({ child }: ChildProps): ReactNode {
     <KeyboardRoom>
       <TabHeader />
       <View className="flex-row items-center justify-between border-b border-line pr-2">
-        <Button
-          look="plain"
-          icon="call-outline"
-          label={t('safety.link')}
+        <Tap
           onPress={() => navigation.navigate('HelpLines')}
-          className="shrink"
-        />
+          className="shrink flex-row items-center gap-2 px-4"
+        >
+          <Icon name="call-outline" colour={COLOURS.main} />
+          <AppText bold size="small" colour={COLOURS.main} maxFontSizeMultiplier={HEADER_SCALE}>
+            {t('safety.link')}
+          </AppText>
+        </Tap>
         {!isEmpty && (
           <IconButton icon="trash-outline" label={t('counsel.clear')} onPress={() => setIsClearing(true)} />
         )}

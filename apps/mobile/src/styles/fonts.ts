@@ -8,6 +8,9 @@ export const FONT_STYLES: Record<'regular' | 'bold', TextStyle> = {
   bold: { fontFamily: 'Pretendard-Bold' },
 };
 
+/** A phone caps text growth itself, by `maxFontSizeMultiplier`. */
+export const cappedSize: (points: number, multiplier: number) => TextStyle | null = () => null;
+
 /** True once text can be drawn; if the font fails to load, the system's stands in. */
 export function useBundledFonts(): boolean {
   const [isLoaded, error] = useFonts({ 'Pretendard-Regular': regular, 'Pretendard-Bold': bold });

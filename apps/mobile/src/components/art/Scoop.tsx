@@ -35,7 +35,7 @@ export const Scoop = memo(function Scoop({
 }): ReactNode {
   const [first, second] = typeKey ? sherbetOf(typeKey).axes : [];
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 2 100 100">
+    <Svg aria-hidden width={size} height={size} viewBox="0 2 100 100" style={{ flexShrink: 0 }}>
       <Path d={CUP} fill={COLOURS.white} stroke={COLOURS.frame} strokeWidth={2.5} strokeLinejoin="round" />
       <Path
         d="M37 82l1.5 11M50 83v10M63 82l-1.5 11"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { FONT_STYLES } from '../../styles/fonts';
-import { COLOURS } from '../../styles/tokens';
+import { cappedSize, FONT_STYLES } from '../../styles/fonts';
+import { COLOURS, TEXT_SIZES } from '../../styles/tokens';
 
 const SIZES = {
   caption: 'text-caption',
@@ -26,10 +26,11 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactNode {
+  const cap = rest.maxFontSizeMultiplier ? cappedSize(TEXT_SIZES[size], rest.maxFontSizeMultiplier) : null;
   return (
     <Text
       className={`${SIZES[size]} ${className}`}
-      style={[FONT_STYLES[bold ? 'bold' : 'regular'], { color: colour }, style]}
+      style={[FONT_STYLES[bold ? 'bold' : 'regular'], { color: colour }, cap, style]}
       lineBreakStrategyIOS="hangul-word"
       textBreakStrategy="highQuality"
       {...rest}

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { CARD_SHADOW, COLOURS, type Hue } from '../../styles/tokens';
 import { AppText, Heading } from './AppText';
 import { Icon, type IconName, IconTile } from './Icon';
 
-export function Card({ children }: PropsWithChildren): ReactNode {
+export function Card({ style, children }: PropsWithChildren<{ style?: ViewStyle }>): ReactNode {
   return (
-    <View className="gap-3 rounded-card border border-line bg-white p-4" style={CARD_SHADOW}>
+    <View className="gap-3 rounded-card border border-line bg-white p-4" style={[CARD_SHADOW, style]}>
       {children}
     </View>
   );
@@ -73,7 +73,7 @@ export function Notice({
   return (
     <View role="status" className="flex-row gap-2 rounded-control bg-mist p-3">
       <Icon name={icon} colour={COLOURS.soft} />
-      <AppText size="small" colour={COLOURS.soft} className="flex-1">
+      <AppText size="small" maxFontSizeMultiplier={1.5} colour={COLOURS.soft} className="flex-1">
         {children}
       </AppText>
     </View>

@@ -53,6 +53,7 @@ export function Choices<Value>({
           >
             <AppText
               size="small"
+              maxFontSizeMultiplier={look === 'chips' ? undefined : 1.4}
               bold={isChosen}
               colour={isChosen ? chosenColour : COLOURS.ink}
               className="text-center"

@@ -27,9 +27,8 @@ export function Field({
 export function TextBox({ className = '', ...rest }: Omit<TextInputProps, 'maxLength'>): ReactNode {
   return (
     <TextInput
-      className={`min-h-12 min-w-0 rounded-control border border-mint-fill bg-white px-3 py-2.5 text-body text-ink ${className}`}
+      className={`min-h-12 min-w-0 rounded-control border border-mint-fill bg-white px-3 py-2.5 text-body text-ink placeholder:text-soft ${className}`}
       style={FONT_STYLES.regular}
-      placeholderTextColor={COLOURS.soft}
       textAlignVertical={rest.multiline ? 'top' : 'center'}
       {...rest}
     />

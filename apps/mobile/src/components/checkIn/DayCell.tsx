@@ -55,7 +55,13 @@ export function DayCell({ date, caption, checkIn, isToday, onPress }: DayCellPro
   );
 }
 
-/** Seven thumb-sized cells need 308 points, so on a small phone the row spreads over the margins around it. */
+/** Seven thumb-sized cells. On a small phone the row spreads over the page's gutters. */
+export const DAY_ROW_WIDTH = 7 * 44;
+
 export function DayRow({ children }: { children: ReactNode }): ReactNode {
-  return <View className="w-full min-w-[308px] flex-row self-center">{children}</View>;
+  return (
+    <View className="w-full flex-row self-center" style={{ minWidth: DAY_ROW_WIDTH }}>
+      {children}
+    </View>
+  );
 }

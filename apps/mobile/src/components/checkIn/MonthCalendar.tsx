@@ -37,7 +37,7 @@ export function MonthCalendar({
   const [firstMonday, nextMonth] = [mondayOf(month), addMonths(month, 1)];
   const weeks = Array.from({ length: Math.ceil(daysBetween(firstMonday, nextMonth) / 7) }, (_, week) =>
     daysEndingOn(addDays(firstMonday, week * 7 + 6), 7),
-  );
+  ).filter(([monday = today]) => monday <= today);
   const cell = (date: Day): ReactNode => {
     if (date < month || date >= nextMonth) return <View key={date} className="min-w-11 flex-1" />;
     const checkIn = byDate.get(date);

@@ -40,6 +40,7 @@ export function RatingSlider({ measure, value, onChange, error }: RatingSliderPr
               <RatingFace rating={rating} size={40} fill={isChosen ? hue.fill : hue.tint} />
               <AppText
                 size="caption"
+                maxFontSizeMultiplier={1.6}
                 bold={isChosen}
                 colour={isChosen ? hue.text : COLOURS.soft}
                 className="text-center"

@@ -31,7 +31,8 @@ export function TopicButtons({
       {topics.map((topic) => (
         <Button
           key={topic}
-          look="soft"
+          look="white"
+          className="border border-frame"
           label={TOPIC_LABELS[topic]}
           disabled={disabled}
           onPress={() => onPick(topic)}

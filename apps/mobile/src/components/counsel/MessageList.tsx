@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@sherbet/core/api/chat';
 import { TOPIC_LABELS } from '@sherbet/core/topics';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CounselThread } from '../../hooks/useCounselThread';
@@ -9,11 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { ConfirmSheet } from '../basics/Sheet';
 import { StoredMessage, TopicButtons, UnsentBubble } from './Bubbles';
 
-const FROM_BOTTOM = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.3,
-  animateAutoScrollToBottom: false,
-};
+const FROM_BOTTOM = { startRenderingFromBottom: true };
 
 export function MessageList({
   thread,
@@ -33,9 +29,12 @@ export function MessageList({
     [],
   );
 
-  useEffect(() => {
-    list.current?.scrollToEnd({ animated: false });
-  }, [newest?.id, sendingId]);
+  // A reply taller than the list is shown from its first line.
+  const showNewest = useEffectEvent(() => {
+    if (unsent.length > 0 || !newest) list.current?.scrollToEnd({ animated: false });
+    else void list.current?.scrollToIndex({ index: messages.length - 1, animated: false });
+  });
+  useEffect(() => showNewest(), [newest?.id, sendingId]);
 
   const footer = (
     <View className="gap-1 px-4 pb-3">

@@ -27,7 +27,7 @@ export function ThreadBanner({
   const flagged = messages.slice(-MESSAGES_WATCHED).findLast(({ safetyFlag }) => safetyFlag);
   if (ofUnseen.length === 0 && !flagged) return null;
   return (
-    <ScrollView className="max-h-[40%] shrink-0 grow-0" contentContainerClassName="px-4 py-2">
+    <ScrollView className="max-h-[40%] shrink grow-0" contentContainerClassName="px-4 py-2">
       <SafetyBanner concerns={ofUnseen.length > 0 ? ofUnseen : (flagged?.concerns ?? [])} />
     </ScrollView>
   );

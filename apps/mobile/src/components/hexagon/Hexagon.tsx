@@ -10,7 +10,7 @@ import { Tap } from '../basics/Tap';
 import { onSpoke, outline, reachOf } from './geometry';
 
 const RINGS = [100, 75, 50, 25, 0];
-const LABEL = { width: 54, height: 44 };
+const LABELS = { single: { width: 54, height: 44 }, paired: { width: 66, height: 44 } };
 /** Labels keep their size, or they would cover the graph. The spoken description and lists carry the same values. */
 const LABEL_TEXT = { fontSize: 13, lineHeight: 17 };
 /** The page's gutters and a card's padding. */
@@ -35,7 +35,7 @@ function AxisLabel({ axis, value }: { axis: Axis; value: string }): ReactNode {
       <AppText bold allowFontScaling={false} colour={AXIS_HUES[axis].text} style={LABEL_TEXT}>
         {AXIS_LABELS[axis]}
       </AppText>
-      <AppText allowFontScaling={false} numberOfLines={1} style={LABEL_TEXT}>
+      <AppText allowFontScaling={false} style={LABEL_TEXT}>
         {value}
       </AppText>
     </>
@@ -49,8 +49,9 @@ export const Hexagon = memo(function Hexagon(props: HexagonProps): ReactNode {
   const scale = useGrowIn(!isStill);
   const available = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
   const width = props.width ?? Math.min(available, 316);
-  const radius = (width / 2 - LABEL.width) / Math.sin(Math.PI / 3) - 2;
-  const height = 2 * (radius + LABEL.height);
+  const box = overlay ? LABELS.paired : LABELS.single;
+  const radius = (width / 2 - box.width) / Math.sin(Math.PI / 3) - 2;
+  const height = 2 * (radius + box.height);
   const canvas = { width, height, viewBox: `${-width / 2} ${-height / 2} ${width} ${height}` };
 
   const spoken = (who: string, values: Scores): string =>
@@ -140,12 +141,12 @@ export const Hexagon = memo(function Hexagon(props: HexagonProps): ReactNode {
         const { x, y } = onSpoke(axis, radius);
         const isUpright = Math.abs(x) < 1;
         const centre = isUpright
-          ? { x, y: y + (Math.sign(y) * LABEL.height) / 2 }
-          : { x: x + Math.sign(x) * (LABEL.width / 2 + 2), y: y * 1.15 };
+          ? { x, y: y + (Math.sign(y) * box.height) / 2 }
+          : { x: x + Math.sign(x) * (box.width / 2 + 2), y: y * 1.15 };
         const place = {
-          ...LABEL,
-          left: width / 2 + centre.x - LABEL.width / 2,
-          top: height / 2 + centre.y - LABEL.height / 2,
+          ...box,
+          left: width / 2 + centre.x - box.width / 2,
+          top: height / 2 + centre.y - box.height / 2,
         };
         const shared = {
           testID: `hexagon-label-${axis}`,
@@ -155,7 +156,7 @@ export const Hexagon = memo(function Hexagon(props: HexagonProps): ReactNode {
         const label = (
           <AxisLabel
             axis={axis}
-            value={overlay ? `${scores[axis]}·${overlay[axis]}` : String(scores[axis])}
+            value={overlay ? `${scores[axis]} | ${overlay[axis]}` : String(scores[axis])}
           />
         );
         return onAxisPress ? (

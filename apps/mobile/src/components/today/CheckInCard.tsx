@@ -11,7 +11,7 @@ import { COLOURS } from '../../styles/tokens';
 import { Heading, SoftText } from '../basics/AppText';
 import { Button, IconButton } from '../basics/Button';
 import { Card, Notice, Pill } from '../basics/Card';
-import { DayCell, DayRow } from '../checkIn/DayCell';
+import { DAY_ROW_WIDTH, DayCell, DayRow } from '../checkIn/DayCell';
 import type { ChildProps } from '../frame/childScreens';
 
 /** Until this hour, "this evening" still means yesterday to most parents. */
@@ -32,7 +32,7 @@ export function CheckInCard({ child }: ChildProps): ReactNode {
   const twiceNoted = child.checkIns.find(({ otherNotes }) => otherNotes.length > 0);
 
   return (
-    <Card>
+    <Card style={{ minWidth: DAY_ROW_WIDTH + 4, width: '100%', alignSelf: 'center' }}>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Heading>{todays ? t('today.checkedIn') : t('today.prompt')}</Heading>

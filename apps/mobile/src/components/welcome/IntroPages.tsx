@@ -43,42 +43,44 @@ export function IntroPages({ onDone }: { onDone(): void }): ReactNode {
   };
 
   return (
-    <ScrollView contentContainerClassName="grow py-3">
-      <Button
-        look="plain"
-        label={t('welcome.skip')}
-        onPress={onDone}
-        className="mr-4 self-end rounded-full bg-white"
-      />
-      <ScrollView
-        ref={pager}
-        horizontal
-        pagingEnabled
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setPlace(Math.round(nativeEvent.contentOffset.x / width))}
-        className="shrink-0 grow"
-        contentContainerClassName="items-center"
-      >
-        {PAGES.map((page, index) => (
-          <View
-            key={page}
-            aria-hidden={index !== place}
-            className="items-center justify-center gap-3 px-6 py-4"
-            style={{ width }}
-          >
-            <View className="mb-4 h-[280px] w-[280px] items-center justify-center rounded-full bg-white">
-              <Figure page={page} />
+    <>
+      <ScrollView contentContainerClassName="grow pt-3">
+        <Button
+          look="plain"
+          label={t('welcome.skip')}
+          onPress={onDone}
+          className="mr-4 self-end rounded-full bg-white"
+        />
+        <ScrollView
+          ref={pager}
+          horizontal
+          pagingEnabled
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) => setPlace(Math.round(nativeEvent.contentOffset.x / width))}
+          className="shrink-0 grow"
+          contentContainerClassName="items-center"
+        >
+          {PAGES.map((page, index) => (
+            <View
+              key={page}
+              aria-hidden={index !== place}
+              className="items-center justify-center gap-3 px-6 py-4"
+              style={{ width }}
+            >
+              <View className="mb-4 h-[280px] w-[280px] items-center justify-center rounded-full bg-white">
+                <Figure page={page} />
+              </View>
+              <Heading size="page" className="text-center">
+                {t(`welcome.pages.${page}.title`)}
+              </Heading>
+              <AppText className="text-center">{t(`welcome.pages.${page}.text`)}</AppText>
             </View>
-            <Heading size="page" className="text-center">
-              {t(`welcome.pages.${page}.title`)}
-            </Heading>
-            <AppText className="text-center">{t(`welcome.pages.${page}.text`)}</AppText>
-          </View>
-        ))}
+          ))}
+        </ScrollView>
       </ScrollView>
-      <View className="gap-5 px-5 pb-2">
+      <View className="gap-4 px-5 pb-5 pt-2">
         <View className="flex-row justify-center gap-2">
           {PAGES.map((page, index) => (
             <View
@@ -89,6 +91,6 @@ export function IntroPages({ onDone }: { onDone(): void }): ReactNode {
         </View>
         <Button label={t(place === PAGES.length - 1 ? 'welcome.start' : 'common.next')} onPress={advance} />
       </View>
-    </ScrollView>
+    </>
   );
 }

@@ -19,7 +19,9 @@ export function SignInPanel({ hasExpired }: { hasExpired: boolean }): ReactNode 
         <View className="mb-2 rounded-full bg-white p-5">
           <Scoop typeKey="sociability_empathy" size={124} />
         </View>
-        <Heading size="page">{t('appName')}</Heading>
+        <Heading size="page" className="text-center">
+          {t('appName')}
+        </Heading>
         <AppText className="text-center">{t('welcome.metaphor')}</AppText>
       </View>
       {hasExpired && <Notice>{t('welcome.expired')}</Notice>}

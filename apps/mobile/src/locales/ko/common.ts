@@ -73,7 +73,6 @@ export const common = {
   safety: {
     title: '혼자 감당하지 말고 전문가의 도움을 받으세요',
     inNote: '메모에 안전이 걱정되는 내용이 있어요. 확실하지 않아도 전화로 물어볼 수 있어요.',
-    all: '전체 보기',
     areaCode: '1388은 휴대폰에서 지역번호를 먼저 눌러요.',
     link: '도움받을 수 있는 전화',
     linesLead:

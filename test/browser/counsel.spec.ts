@@ -1,0 +1,114 @@
+import { expect, test } from './support/fixtures';
+
+const BY_MODEL = /모델이 쓴 글이에요/;
+
+for (const [writer, model] of [
+  ['the built-in writer', false],
+  ['a model', true],
+] as const) {
+  test.describe(`with ${writer}`, () => {
+    test.beforeEach(async ({ parent }) => {
+      await parent.register({ model });
+      await parent.addChild();
+      await parent.signIn();
+    });
+
+    test('a message about self-harm gets a reply and a banner that survives a restart', async ({
+      parent,
+      page,
+    }) => {
+      await parent.tap('상담', 'tab');
+      await parent.ask('아이 손목에 자해한 자국이 있어요');
+      await expect(parent.text(/혼자 감당하실 일이 아니에요/)).toBeVisible();
+      await expect(parent.control(/1577-0199/, 'link')).toBeVisible();
+      await expect(parent.inFront('[data-testid="ad-banner"]')).toHaveCount(0);
+      await page.reload();
+      await parent.tap('상담', 'tab');
+      await expect(page.getByTestId('safety-banner')).toBeVisible();
+    });
+
+    test('the same question again refers back to the bedtime routine', async ({ parent }) => {
+      await parent.tap('상담', 'tab');
+      await parent.ask('밤에 잠을 안 자려고 해요');
+      await expect(parent.text(model ? '생성형 인공지능의 답변' : '기본 작성기의 답변')).toBeAttached();
+      await parent.ask('밤에 잠을 안 자려고 해요');
+      await expect(parent.text(/지난번.+잠자리 루틴/)).toBeInViewport();
+      await expect(parent.text(BY_MODEL)).toHaveCount(model ? 2 : 0);
+    });
+
+    test('comparing parent and child asks for the self-observation, then returns to the comparison', async ({
+      parent,
+    }) => {
+      await parent.tap('관계', 'tab');
+      await parent.tap('부모와 아이', 'radio');
+      await expect(parent.text('부모 자기 관찰이 필요해요')).toBeVisible();
+      await parent.tap('자기 관찰 시작하기');
+      await parent.tap('시작하기');
+      for (let answered = 0; answered < 12; answered++) await parent.tap('항상 그래요', 'radio');
+      await expect(parent.text(/모든 문항에 같은 답/)).toBeVisible();
+      await parent.tap('제출하기');
+      await expect(parent.inFront('[data-testid="hexagon-overlay"]')).toBeVisible();
+      await expect(parent.control('이렇게 대화해 보세요', 'heading')).toBeAttached();
+      await expect(parent.text(model ? /생성형 인공지능이 쓴 글/ : /기본 작성기가 썼어요/)).toBeAttached();
+    });
+  });
+}
+
+test('a slow model shows the skeleton, and each way of failing keeps the earlier report', async ({
+  parent,
+  model,
+}) => {
+  await parent.register({ model: true });
+  model.play('slow');
+  const before = model.requests.length;
+  const child = await parent.addChild();
+  await parent.signIn();
+  await parent.tap('리포트 보기');
+  await expect(parent.control('글을 쓰고 있어요', 'progressbar')).toBeAttached();
+  model.release();
+  await expect(parent.text(BY_MODEL)).toHaveCount(6);
+
+  for (const scene of ['rateLimited', 'serverError', 'refusing', 'cutOff', 'nonKorean'] as const) {
+    model.play(scene);
+    const asked = model.requests.length;
+    await parent.tap('다시 만들기');
+    await expect.poll(() => model.requests.length).toBe(asked + 2);
+    await expect(parent.control('다시 시도')).toBeAttached();
+    await expect(parent.text(BY_MODEL)).toHaveCount(6);
+  }
+  model.play('good');
+  await parent.tap('다시 시도');
+  await expect(parent.control('다시 시도')).toBeHidden();
+  for (const { raw } of model.requests.slice(before)) {
+    for (const secret of [child.nickname, child.birthDate, child.id]) expect(raw).not.toContain(secret);
+  }
+});
+
+test('a message that the model fails on stays, and can be sent again', async ({ parent, model }) => {
+  await parent.register({ model: true });
+  await parent.addChild();
+  await parent.signIn();
+  await parent.tap('상담', 'tab');
+  model.play('serverError');
+  await parent.ask('하늘이가 숙제를 미뤄요');
+  await expect(parent.text(/답변을 만들지 못했어요/)).toBeVisible();
+  model.play('good');
+  await parent.tap('다시 보내기');
+  await expect(parent.text(BY_MODEL)).toBeVisible();
+  await expect(parent.text('하늘이가 숙제를 미뤄요')).toHaveCount(1);
+  expect(model.requests.at(-1)!.data.message).toBe('{아이}이가 숙제를 미뤄요');
+});
+
+test('a thread of 500 messages opens on the newest and pages back', async ({ parent, page }) => {
+  await parent.register();
+  const { id } = await parent.addChild();
+  for (let turn = 1; turn <= 250; turn++)
+    await parent.call('POST', `/children/${id}/chat`, { text: `질문 ${turn}번` });
+  await parent.signIn();
+  await parent.tap('상담', 'tab');
+  await expect(parent.text('질문 250번')).toBeInViewport();
+  const olderPage = page.waitForResponse(/chat\?before=/);
+  await parent.text('질문 250번').hover();
+  for (let turn = 0; turn < 12; turn++) await page.mouse.wheel(0, -600);
+  expect(await (await olderPage).json()).toHaveLength(40);
+});
