@@ -1,11 +1,14 @@
 import type { ChildOverview, Home } from '@sherbet/core/api/home';
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
-import { onHome } from '../services/effects';
-import { useParentStore, usePreference, useWaitingEffects } from './ParentStoreContext';
+import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import { type Effect, onHome } from '../services/effects';
+import { expectedEffect } from '../services/queuedWrites';
+import { useOutbox, useParentStore, usePreference } from './ParentStoreContext';
 import { requiredContext } from './requiredContext';
 
 /** Home as the parent should see it: the server's, with this phone's waiting writes laid over it. */
 export interface Family extends Home {
+  /** What the waiting writes will do, in order, to lay over other cached replies. */
+  waiting: Effect[];
   selectedChild: ChildOverview | null;
   selectChild(childId: string): void;
 }
@@ -15,17 +18,27 @@ export { useFamily };
 
 export function FamilyProvider({ home, children }: PropsWithChildren<{ home: Home }>): ReactNode {
   const { preferences } = useParentStore();
-  const effects = useWaitingEffects();
+  const entries = useOutbox((all) => all);
   const selectedId = usePreference(({ selectedChildId }) => selectedChildId);
 
   const family = useMemo((): Family => {
-    const shown = effects.reduce(onHome, home);
+    const waiting = entries.filter(({ refusal }) => !refusal).map(({ write }) => expectedEffect(write));
+    const shown = waiting.reduce(onHome, home);
     return {
       ...shown,
+      waiting,
       selectedChild: shown.children.find(({ id }) => id === selectedId) ?? shown.children[0] ?? null,
       selectChild: (selectedChildId) => preferences.remember({ selectedChildId }),
     };
-  }, [home, effects, selectedId, preferences]);
+  }, [home, entries, selectedId, preferences]);
 
   return <Provider value={family}>{children}</Provider>;
+}
+
+/** A screen out of sight keeps the family that it last showed, so a tap redraws only the screen in front. */
+export function HeldFamily({ isLive, children }: PropsWithChildren<{ isLive: boolean }>): ReactNode {
+  const family = useFamily();
+  const [held, setHeld] = useState<Family | null>(null);
+  if (isLive === (held !== null)) setHeld(isLive ? null : family);
+  return <Provider value={held ?? family}>{children}</Provider>;
 }

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { SessionKeeper } from '../services/sessionKeeper';
 import { useDevice } from './DeviceContext';
@@ -12,7 +12,8 @@ export function ParentSessionProvider({ children }: PropsWithChildren): ReactNod
   const device = useDevice();
   const [keeper] = useState(() => new SessionKeeper(device));
 
-  useEffect(() => {
+  // Before the first paint, or launch would spend a frame on an empty screen.
+  useLayoutEffect(() => {
     void keeper.start();
     return () => {
       const state = keeper.get();

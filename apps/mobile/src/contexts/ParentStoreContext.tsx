@@ -1,10 +1,8 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
-import type { Effect } from '../services/effects';
+import { type PropsWithChildren, type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import type { OutboxEntry } from '../services/outbox';
 import type { ParentStore } from '../services/parentStore';
 import type { Preferences } from '../services/preferences';
-import { expectedEffect } from '../services/queuedWrites';
 import { requiredContext } from './requiredContext';
 
 const [StoreProvider, useParentStore] = requiredContext<ParentStore>('parent store');
@@ -31,15 +29,6 @@ export function ParentStoreProvider({
 export function useOutbox<Selected>(select: (entries: readonly OutboxEntry[]) => Selected): Selected {
   const { entries } = useParentStore().outbox;
   return useSyncExternalStore(entries.subscribe, () => select(entries.get()));
-}
-
-/** What the waiting writes will do, in order, to lay over the cache. */
-export function useWaitingEffects(): Effect[] {
-  const entries = useOutbox((all) => all);
-  return useMemo(
-    () => entries.filter(({ refusal }) => !refusal).map(({ write }) => expectedEffect(write)),
-    [entries],
-  );
 }
 
 export function usePreference<Selected>(select: (preferences: Preferences) => Selected): Selected {

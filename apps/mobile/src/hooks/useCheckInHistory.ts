@@ -3,7 +3,8 @@ import type { ChildOverview } from '@sherbet/core/api/home';
 import type { Day } from '@sherbet/core/calendar';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { useParentStore, useWaitingEffects } from '../contexts/ParentStoreContext';
+import { useFamily } from '../contexts/FamilyContext';
+import { useParentStore } from '../contexts/ParentStoreContext';
 import { PAGE_SIZES } from '../services/backend';
 import { onCheckIns } from '../services/effects';
 
@@ -13,7 +14,7 @@ export function useCheckInHistory(
   since: Day,
 ): { checkIns: CheckIn[]; query: UseInfiniteQueryResult } {
   const store = useParentStore();
-  const effects = useWaitingEffects();
+  const effects = useFamily().waiting;
   const query = useInfiniteQuery({
     queryKey: ['check-ins', child.id],
     queryFn: ({ pageParam }) => store.read((api) => api.checkIns(child.id, pageParam ?? undefined)),

@@ -10,7 +10,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useParentStore, useWaitingEffects } from '../contexts/ParentStoreContext';
+import { useFamily } from '../contexts/FamilyContext';
+import { useParentStore } from '../contexts/ParentStoreContext';
 import { PAGE_SIZES } from '../services/backend';
 import { onGuide } from '../services/effects';
 import { editStamp } from '../services/phoneClock';
@@ -21,7 +22,7 @@ import { type TextProgress, useWrittenText } from './useWrittenText';
 /** No guide is asked for while this child's check-ins still wait on the phone. */
 export function useWeeklyGuide(child: ChildOverview): TextProgress & { guide: WeeklyGuide | null } {
   const store = useParentStore();
-  const effects = useWaitingEffects();
+  const effects = useFamily().waiting;
   const { text, ...progress } = useWrittenText({
     queryKey: ['guide', child.id, 'current'],
     load: (api) => api.weeklyGuide(child.id),
@@ -46,7 +47,7 @@ export function usePastGuide(
   weekStart: Day,
 ): { guide: WeeklyGuide | undefined; query: UseQueryResult } {
   const store = useParentStore();
-  const effects = useWaitingEffects();
+  const effects = useFamily().waiting;
   const query = useQuery({
     queryKey: ['guide', childId, weekStart],
     queryFn: () => store.read((api) => api.pastGuide(childId, weekStart)),

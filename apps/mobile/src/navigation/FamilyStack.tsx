@@ -1,7 +1,6 @@
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo, type ReactNode, useState } from 'react';
-import { ScreenBoundary } from '../components/ScreenBoundary';
 import { type Family, useFamily } from '../contexts/FamilyContext';
 import { useParentStore } from '../contexts/ParentStoreContext';
 import type { StackRoutes } from '../hooks/useAppNavigation';
@@ -24,6 +23,7 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShareResultScreen } from '../screens/ShareResultScreen';
 import { COLOURS } from '../styles/tokens';
 import { FourTabs } from './FourTabs';
+import { Scene } from './Scene';
 
 const Stack = createStackNavigator<StackRoutes>();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLOURS.white } };
@@ -51,11 +51,14 @@ const Screens = memo(function Screens({ initialState }: { initialState: InitialS
     <NavigationContainer initialState={initialState} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
-        screenLayout={({ children, navigation }) => (
-          <ScreenBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-            {children}
-          </ScreenBoundary>
-        )}
+        screenLayout={({ children, navigation, route }) =>
+          // The tabs have scenes of their own, and keep the reminders current from behind other screens.
+          route.name === 'Tabs' ? (
+            children
+          ) : (
+            <Scene onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</Scene>
+          )
+        }
       >
         <Stack.Screen name="Tabs" component={FourTabs} />
         <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />

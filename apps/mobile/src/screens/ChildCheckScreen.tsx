@@ -1,5 +1,5 @@
 import { formFor, type ObservedBand } from '@sherbet/core/age';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/basics/Button';
 import { ConsentPrompt } from '../components/family/ConsentPrompt';
@@ -12,7 +12,7 @@ import { useChildAnswerSheet } from '../hooks/useAnswerSheet';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useToday } from '../hooks/useToday';
 
-function Statements({ child, form }: ChildProps & { form: ObservedBand }): ReactNode {
+function StatementsOf({ child, form }: ChildProps & { form: ObservedBand }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const sheet = useChildAnswerSheet(child, form);
@@ -33,12 +33,15 @@ function Statements({ child, form }: ChildProps & { form: ObservedBand }): React
   );
 }
 
+/** Each answer changes the child's draft, which the cards already know: that must not draw them again. */
+const Statements = memo(StatementsOf, (before, after) => before.child.nickname === after.child.nickname);
+
 function ChildCheck({ child }: ChildProps): ReactNode {
   const { t } = useTranslation();
   const [navigation, today] = [useAppNavigation(), useToday()];
   const hasConsent = useFamily().parent.consents.childData;
   const form = child.draft?.form ?? formFor(child.birthDate, today);
-  if (form && hasConsent) return <Statements child={child} form={form} />;
+  if (form && hasConsent) return <Statements key={child.id} child={child} form={form} />;
   return (
     <StackPage title={t('check.childTitle', { child: child.nickname })}>
       {hasConsent ? <ObservationPrompt child={child} /> : <ConsentPrompt />}

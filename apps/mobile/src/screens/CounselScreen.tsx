@@ -88,4 +88,6 @@ function Counsel({ child }: ChildProps): ReactNode {
   );
 }
 
-export const CounselScreen = (): ReactNode => <SelectedChildTab view={Counsel} />;
+const OwnThread = ({ child }: ChildProps): ReactNode => <Counsel key={child.id} child={child} />;
+
+export const CounselScreen = (): ReactNode => <SelectedChildTab view={OwnThread} />;

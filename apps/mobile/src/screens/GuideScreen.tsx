@@ -23,7 +23,11 @@ function Guides({ child }: ChildProps): ReactNode {
         onChange={setView}
         options={VIEWS.map((value) => ({ value, label: t(`guide.views.${value}`) }))}
       />
-      {view === 'weekly' ? <WeeklyGuideView child={child} /> : <StageGuideView child={child} />}
+      {view === 'weekly' ? (
+        <WeeklyGuideView key={child.id} child={child} />
+      ) : (
+        <StageGuideView key={child.id} child={child} />
+      )}
     </Page>
   );
 }

@@ -44,7 +44,7 @@ function Today({ child }: ChildProps): ReactNode {
       <CheckInCard child={child} />
       <ProfileCard child={child} />
       <MainActionCard child={child} />
-      <StageQuestion child={child} />
+      <StageQuestion key={child.id} child={child} />
       {!concerns && <AdBanner />}
     </Page>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { COLOURS } from '../../styles/tokens';
 
@@ -43,7 +43,7 @@ const BY_RATING: Expression[] = [
 ];
 
 /** A round face for a rating from 1 to 5. */
-export function RatingFace({
+export const RatingFace = memo(function RatingFace({
   rating,
   fill,
   size,
@@ -59,4 +59,4 @@ export function RatingFace({
       {expression && <Features {...expression} />}
     </Svg>
   );
-}
+});

@@ -1,12 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { COLOURS, type Hue } from '../../styles/tokens';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
 /** Decoration: the control around it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   colour = COLOURS.ink,
@@ -20,7 +20,7 @@ export function Icon({
       <Ionicons name={name} size={size} color={colour} />
     </View>
   );
-}
+});
 
 export function IconTile({ name, hue }: { name: IconName; hue: Hue }): ReactNode {
   return (

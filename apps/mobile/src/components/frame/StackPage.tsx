@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,7 @@ export function HeaderBar({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-export function StackHeader({ title }: { title: string }): ReactNode {
+export const StackHeader = memo(function StackHeader({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -34,7 +34,7 @@ export function StackHeader({ title }: { title: string }): ReactNode {
       </Heading>
     </HeaderBar>
   );
-}
+});
 
 interface StackPageProps extends Omit<PageProps, 'header' | 'top' | 'isTab'> {
   title: string;

@@ -14,12 +14,12 @@ export interface ChildProps {
   child: ChildOverview;
 }
 
-/** A tab about the selected child. It starts afresh for each, so nothing of one shows under another. */
+/** A tab about the selected child. A view that keeps state about the child keys it by the child's id. */
 export function SelectedChildTab({ view: ChildView }: { view: ComponentType<ChildProps> }): ReactNode {
   const { t } = useTranslation();
   const child = useFamily().selectedChild;
   const navigation = useAppNavigation();
-  if (child) return <ChildView key={child.id} child={child} />;
+  if (child) return <ChildView child={child} />;
   const action = { label: t('child.add'), onPress: () => navigation.navigate('ChildForm') };
   return (
     <Page isTab header={<TabHeader />}>
