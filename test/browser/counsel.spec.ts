@@ -96,7 +96,7 @@ test('a message that the model fails on stays, and can be sent again', async ({ 
   await parent.tap('다시 보내기');
   await expect(parent.text(BY_MODEL)).toBeVisible();
   await expect(parent.text('하늘이가 숙제를 미뤄요')).toHaveCount(1);
-  expect(model.requests.at(-1)!.data.message).toBe('{아이}이가 숙제를 미뤄요');
+  expect(model.requests.at(-1)!.data.message).toBe('{아이}가 숙제를 미뤄요');
 });
 
 test('a thread of 500 messages opens on the newest and pages back', async ({ parent, page }) => {

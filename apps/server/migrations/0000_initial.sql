@@ -86,6 +86,7 @@ CREATE TABLE "parents" (
 	"ad_free" boolean DEFAULT false NOT NULL,
 	"push_token" text,
 	"self_scores" jsonb,
+	"self_observed_at" timestamp (3) with time zone,
 	"consents" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"apple_grant" text,
 	"created_at" timestamp (3) with time zone NOT NULL,

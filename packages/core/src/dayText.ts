@@ -5,6 +5,7 @@ const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
 
 /** Reads the year-first spellings that Koreans type. A two-digit or trailing year is ambiguous: null. */
 export function parseDay(typed: string): Day | null {
+  if (isDay(typed)) return typed;
   const text = typed.normalize('NFKC').trim();
   const match = SEPARATED.exec(text) ?? COMPACT.exec(text);
   if (!match) return null;

@@ -69,6 +69,7 @@ export const parents = pgTable(
     adFree: boolean().notNull().default(false),
     pushToken: text(),
     selfScores: jsonb().$type<Scores>(),
+    selfObservedAt: instant(),
     consents: jsonb().$type<Partial<Record<keyof Consents, ConsentRecord>>>().notNull().default({}),
     appleGrant: sealed(),
     createdAt: instant().notNull(),
@@ -288,6 +289,8 @@ export const reportRelations = relations(reports, ({ one }) => ({
 }));
 
 export type ParentRow = typeof parents.$inferSelect;
+/** As much of a parent as every request needs. */
+export type SignedInParent = Pick<ParentRow, 'id' | 'consents'>;
 export type ChildRow = typeof children.$inferSelect;
 export type SetRow = typeof observationSets.$inferSelect;
 export type CheckInRow = typeof checkIns.$inferSelect;

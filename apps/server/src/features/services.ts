@@ -1,7 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Cipher } from '../db/cipher';
 import type { Database } from '../db/database';
-import type { ChildRow, ParentRow } from '../db/schema';
+import type { ChildRow, SignedInParent } from '../db/schema';
 import type { JobQueue } from '../jobs/jobQueue';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
@@ -22,7 +22,7 @@ export type Routes = FastifyPluginAsyncZod<{ services: Services }>;
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route that needs a session. */
-    parent: ParentRow;
+    parent: SignedInParent;
     /** Set on every route with a `:childId`, and always this parent's. */
     child: ChildRow;
   }

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
@@ -22,7 +21,7 @@ import { weeklyGuideRoutes } from '../features/weeklyGuides/routes';
 import { admissionHooks } from './admission';
 import { errorReplier } from './errorReplies';
 import { acceptJsonBodies, BODY_LIMIT_KB } from './jsonBodies';
-import { refuseOutsiders } from './localGuard';
+import { outsiderRefusal } from './localGuard';
 import { serveWebBuild } from './webBuild';
 
 const PARENT_ROUTES = [
@@ -69,12 +68,9 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(notFound()));
   acceptJsonBodies(app);
-  if (!isProduction) app.addHook('onRequest', async (request) => refuseOutsiders(settings, request));
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
-    },
-    hsts: isProduction,
+  app.addHook('onRequest', (request, reply, done) => {
+    void reply.header('x-content-type-options', 'nosniff');
+    done(isProduction ? undefined : outsiderRefusal(settings, request));
   });
   await app.register(rateLimit, { global: false });
   await describeApi(app);
@@ -96,6 +92,6 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     for (const routes of PARENT_ROUTES) await signedIn.register(routes, { services });
     if (!isProduction) await signedIn.register(standInStoreRoutes, { services });
   });
-  await serveWebBuild(app);
+  await app.register(serveWebBuild, { isHttps: isProduction });
   return app;
 }

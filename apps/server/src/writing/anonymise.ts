@@ -47,12 +47,11 @@ export function anonymise(text: string, { child, siblings, parentNickname }: Fam
     ...spellingsOf(parentNickname).map((spelling) => ({ spelling, standIn: '부모' })),
     { spelling: '{아이}', standIn: '{아이}' },
   ].sort((a, b) => b.spelling.length - a.spelling.length);
-  const names = new RegExp(
-    standIns
-      .map(({ spelling }) => `(${[...spelling.replace(/\s/g, '')].map(escapePattern).join('\\s?')})`)
-      .join('|'),
-    'giu',
-  );
+  const anySpelling = standIns
+    .map(({ spelling }) => `(${[...spelling.replace(/\s/g, '')].map(escapePattern).join('\\s?')})`)
+    .join('|');
+  // The 이 of 하늘이가 belongs to the name.
+  const names = new RegExp(`(?:${anySpelling})(?:이(?=[가는를랑와의도]|한테|에게))?`, 'giu');
   const withoutNumbers = [child, ...siblings].reduce(
     (remaining, { birthDate }) => remaining.replace(birthDatePattern(birthDate), '(날짜)'),
     fold(text).replace(ID, '(번호)').replace(RESIDENT_OR_PHONE_NUMBER, '(번호)').replace(FULL_DATE, '(날짜)'),

@@ -4,11 +4,13 @@ import { scoreAnswers } from '@sherbet/core/scoring';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { parents } from '../../db/schema';
+import { editTime } from '../editTime';
 import { found } from '../refusal';
 import type { Routes } from '../services';
 import { revokeAppleGrant } from '../signIn/appleGrant';
 import { recordConsents } from './consents';
 import { exportAccount, exportCheckInsCsv } from './exportAccount';
+import { loadParent } from './loadParent';
 import { presentParent } from './presentParent';
 
 export const accountRoutes: Routes = async (app, { services }) => {
@@ -31,17 +33,23 @@ export const accountRoutes: Routes = async (app, { services }) => {
     ({ parent, body }) => change(parent.id, { consents: recordConsents(parent, body, settings, now()) }),
   );
 
-  app.patch('/me', { schema: { body: parentInput, response: { 200: parentSchema } } }, ({ parent, body }) =>
-    change(parent.id, {
-      nickname: body.nickname,
-      selfScores: body.selfAnswers && scoreAnswers(body.selfAnswers),
-    }),
+  app.patch(
+    '/me',
+    { schema: { body: parentInput, response: { 200: parentSchema } } },
+    async ({ parent, body }) => {
+      const { selfObservedAt } = await loadParent(db, parent.id);
+      const { at } = editTime(body.editedAt, now());
+      const isLatest = !selfObservedAt || selfObservedAt <= at;
+      const observed = body.selfAnswers &&
+        isLatest && { selfScores: scoreAnswers(body.selfAnswers), selfObservedAt: at };
+      return change(parent.id, { nickname: body.nickname, ...observed });
+    },
   );
 
   app.get(
     '/account/export',
     { schema: { response: { 200: z.record(z.string(), z.unknown()) } } },
-    ({ parent }) => exportAccount(services, parent),
+    async ({ parent }) => exportAccount(services, await loadParent(db, parent.id)),
   );
 
   app.get('/account/export/check-ins.csv', async ({ parent }, reply) => {
@@ -51,11 +59,12 @@ export const accountRoutes: Routes = async (app, { services }) => {
 
   app.delete('/account', { schema: { response: { 200: doneSchema } } }, async ({ parent }) => {
     // Every other table hangs from this row by cascading keys.
-    await db.transaction(async (tx) => {
-      await tx.delete(parents).where(eq(parents.id, parent.id));
+    const [deleted] = await db.transaction(async (tx) => {
+      const rows = await tx.delete(parents).where(eq(parents.id, parent.id)).returning();
       await jobs.forget(tx, { parentId: parent.id });
+      return rows;
     });
-    await revokeAppleGrant(services, parent);
+    if (deleted) await revokeAppleGrant(services, deleted);
     return { done: true } as const;
   });
 };

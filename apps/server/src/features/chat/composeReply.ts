@@ -5,7 +5,7 @@ import { koreaDay } from '@sherbet/core/calendar';
 import { memoryEntry } from '../../advice/chatTopics';
 import { type ChatPlan, planChat } from '../../advice/planChat';
 import { variantPicker } from '../../advice/variety';
-import type { ChildRow, ParentRow } from '../../db/schema';
+import type { ChildRow, SignedInParent } from '../../db/schema';
 import { anonymise, type Family } from '../../writing/anonymise';
 import { wordChat } from '../../writing/builtIn/wordChat';
 import { newestSet } from '../observations/queries';
@@ -19,7 +19,7 @@ import { newestMessages } from './messages';
 const MESSAGES_SENT_TO_MODEL = 10;
 
 export interface Question {
-  parent: ParentRow;
+  parent: SignedInParent;
   child: ChildRow;
   family: Family;
   input: ChatInput;

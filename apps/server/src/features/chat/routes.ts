@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { chatMessages } from '../../db/schema';
 import { requireConsent } from '../accounts/consents';
+import { loadParent } from '../accounts/loadParent';
 import { childParams } from '../children/params';
 import { childrenOf } from '../children/queries';
 import { found } from '../refusal';
@@ -21,7 +22,7 @@ export const chatRoutes: Routes = async (app, { services }) => {
     async ({ parent, child, body }) => {
       requireConsent(parent, 'sensitiveData', settings);
       const siblings = (await childrenOf(db, parent.id)).filter(({ id }) => id !== child.id);
-      const family = { child, siblings, parentNickname: parent.nickname };
+      const family = { child, siblings, parentNickname: (await loadParent(db, parent.id)).nickname };
       const rows = await runExchange(services, { parent, child, family, input: body });
       const messages = rows.map((row) => presentMessage(row, child, cipher));
       const { text, safetyFlag, topic } = found(messages[0]);

@@ -1,11 +1,12 @@
 import { type ChildOverview, homeSchema } from '@sherbet/core/api/home';
 import { koreaWeek } from '@sherbet/core/calendar';
 import { asc, eq, sql } from 'drizzle-orm';
-import { children, reports, weeklyGuides } from '../../db/schema';
+import { children, parents, reports, weeklyGuides } from '../../db/schema';
 import { presentParent, presentService } from '../accounts/presentParent';
 import { presentCheckIn } from '../checkIns/queries';
 import { presentChild } from '../children/queries';
 import { NEWEST_DRAFT, NEWEST_SUBMITTED, presentSet, presentSubmitted } from '../observations/queries';
+import { found } from '../refusal';
 import { NEWEST_REPORT, presentReport } from '../reports/queries';
 import type { Routes } from '../services';
 import { NEWEST_CHECK_INS } from '../weeklyGuides/currentGuide';
@@ -20,25 +21,31 @@ const fixed = <Part extends { limit: number }>(part: Part): Part => ({
 export const homeRoutes: Routes = async (app, { services }) => {
   const { db, cipher, settings } = services;
   // One query, however many children there are.
-  const loadFamily = db.query.children
+  const loadFamily = db.query.parents
     .findMany({
-      where: eq(children.parentId, sql.placeholder('parentId')),
-      orderBy: [asc(children.createdAt), asc(children.id)],
+      where: eq(parents.id, sql.placeholder('parentId')),
       with: {
-        submittedSets: fixed(NEWEST_SUBMITTED),
-        drafts: fixed(NEWEST_DRAFT),
-        checkIns: fixed(NEWEST_CHECK_INS),
-        readyReports: fixed({ ...NEWEST_REPORT, where: eq(reports.status, 'ready'), limit: 1 }),
-        reports: fixed({ ...NEWEST_REPORT, columns: { content: false } as const, limit: 1 }),
-        guides: { where: eq(weeklyGuides.weekStart, sql.placeholder('weekStart')) },
+        children: {
+          orderBy: [asc(children.createdAt), asc(children.id)],
+          with: {
+            submittedSets: fixed(NEWEST_SUBMITTED),
+            drafts: fixed(NEWEST_DRAFT),
+            checkIns: fixed(NEWEST_CHECK_INS),
+            readyReports: fixed({ ...NEWEST_REPORT, where: eq(reports.status, 'ready'), limit: 1 }),
+            reports: fixed({ ...NEWEST_REPORT, columns: { content: false } as const, limit: 1 }),
+            guides: { where: eq(weeklyGuides.weekStart, sql.placeholder('weekStart')) },
+          },
+        },
       },
     })
     .prepare('load_family');
 
-  app.get('/home', { schema: { response: { 200: homeSchema } } }, async ({ parent }) => {
+  app.get('/home', { schema: { response: { 200: homeSchema } } }, async (request) => {
     const now = services.now();
-    const family = await loadFamily.execute({ parentId: parent.id, weekStart: koreaWeek(now) });
-    const overviews = family.map((child): ChildOverview => {
+    const parent = found(
+      (await loadFamily.execute({ parentId: request.parent.id, weekStart: koreaWeek(now) }))[0],
+    );
+    const overviews = parent.children.map((child): ChildOverview => {
       const [[submitted], [draft], [guide]] = [child.submittedSets, child.drafts, child.guides];
       const [[ready], [newest]] = [child.readyReports, child.reports];
       const latestSet = presentSubmitted(submitted);

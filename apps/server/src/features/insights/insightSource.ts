@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { planInsight } from '../../advice/planInsight';
 import { variantPicker } from '../../advice/variety';
-import { children, parents, relationshipInsights as insights } from '../../db/schema';
+import { children, relationshipInsights as insights } from '../../db/schema';
 import { wordInsight } from '../../writing/builtIn/wordInsight';
 import type { PreparedText, TextSource } from '../texts/textSource';
 import { findSubjects } from './subjects';
@@ -11,15 +11,14 @@ export const insightSource: TextSource = {
   table: insights,
   async prepare(services, id): Promise<PreparedText<typeof insights, ReturnType<typeof wordInsight>> | null> {
     const [row] = await services.db
-      .select({ insight: insights, parent: parents })
+      .select({ insight: insights, parentId: children.parentId })
       .from(insights)
       .innerJoin(children, eq(children.id, insights.childId))
-      .innerJoin(parents, eq(parents.id, children.parentId))
       .where(eq(insights.id, id));
     if (!row) return null;
     const { kind, childId, siblingId, attempt } = row.insight;
     const pair = { kind, subjectAId: childId, subjectBId: siblingId };
-    const { scores, otherScores, age } = await findSubjects(services, row.parent, pair);
+    const { scores, otherScores, age } = await findSubjects(services, row.parentId, pair);
     const texts = wordInsight(
       planInsight({ kind, child: scores, other: otherScores, age }, variantPicker(id, attempt)),
     );

@@ -3,7 +3,12 @@ import { type Insight, insightInput, insightSchema } from '@sherbet/core/api/ins
 import { fillNamesIn } from '@sherbet/core/particles';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { children, type InsightRow, type ParentRow, relationshipInsights as insights } from '../../db/schema';
+import {
+  children,
+  type InsightRow,
+  type SignedInParent,
+  relationshipInsights as insights,
+} from '../../db/schema';
 import { requireConsent } from '../accounts/consents';
 import { found } from '../refusal';
 import type { Routes, Services } from '../services';
@@ -34,7 +39,7 @@ const isAbout = ({ kind, child, sibling }: Subjects): SQL | undefined =>
 
 async function currentInsight(
   services: Services,
-  parent: ParentRow,
+  parent: SignedInParent,
   subjects: Subjects,
   wasAsked: boolean,
 ): Promise<Insight> {
@@ -73,7 +78,7 @@ export const insightRoutes: Routes = async (app, { services }) => {
     '/relationship-insights',
     { schema: { body: insightInput, response } },
     async ({ parent, body }) => {
-      const subjects = await findSubjects(services, parent, body);
+      const subjects = await findSubjects(services, parent.id, body);
       const stored = await findInsight(services, parent.id, isAbout(subjects));
       const isRetry = stored !== undefined && statusOf(stored, services.now()) === 'failed';
       return currentInsight(services, parent, subjects, body.regenerate ?? isRetry);
@@ -87,7 +92,7 @@ export const insightRoutes: Routes = async (app, { services }) => {
       const { kind, childId, siblingId } = found(
         await findInsight(services, parent.id, eq(insights.id, params.insightId)),
       );
-      const subjects = await findSubjects(services, parent, {
+      const subjects = await findSubjects(services, parent.id, {
         kind,
         subjectAId: childId,
         subjectBId: siblingId,

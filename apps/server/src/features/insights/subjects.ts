@@ -3,7 +3,8 @@ import type { InsightInput, InsightKind } from '@sherbet/core/api/insights';
 import type { Scores } from '@sherbet/core/axes';
 import { koreaDay } from '@sherbet/core/calendar';
 import { fillNames } from '@sherbet/core/particles';
-import type { ChildRow, ParentRow } from '../../db/schema';
+import type { ChildRow } from '../../db/schema';
+import { loadParent } from '../accounts/loadParent';
 import { childrenOf } from '../children/queries';
 import { newestSet, scoresKey } from '../observations/queries';
 import { found, Refusal } from '../refusal';
@@ -24,11 +25,11 @@ export interface Subjects {
 /** Who is compared, or a refusal that says what is missing. */
 export async function findSubjects(
   { db, now }: Services,
-  parent: ParentRow,
+  parentId: string,
   input: InsightInput,
 ): Promise<Subjects> {
   const { kind } = input;
-  const family = await childrenOf(db, parent.id);
+  const [parent, family] = [await loadParent(db, parentId), await childrenOf(db, parentId)];
   // A parent–child pair may name the parent on either side, or leave the parent out.
   const named = [input.subjectAId, input.subjectBId]
     .filter((id) => id && !(kind === 'parent_child' && id === parent.id))

@@ -6,7 +6,7 @@ import { FORM_VERSION } from '@sherbet/core/forms';
 import { CHILD_ITEM_COUNT, isComplete, scoreAnswers } from '@sherbet/core/scoring';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { type ChildRow, observationSets, type ParentRow, type SetRow } from '../../db/schema';
+import { type ChildRow, observationSets, type SignedInParent, type SetRow } from '../../db/schema';
 import { editTime } from '../editTime';
 import { found, Refusal } from '../refusal';
 import { reportSource } from '../reports/reportSource';
@@ -75,7 +75,7 @@ function changesTo(stored: SetRow, { input, now }: SetWrite): Partial<SetRow> {
 }
 
 /** Submitting also starts the set's first report, in the same transaction. */
-export async function saveSet(services: Services, parent: ParentRow, write: SetWrite): Promise<SetRow> {
+export async function saveSet(services: Services, parent: SignedInParent, write: SetWrite): Promise<SetRow> {
   let saved: SetRow | undefined;
   await requestText(services, { source: reportSource, parent, occasion: 'viewed' }, async (tx) => {
     saved = await lockSet(tx, write);

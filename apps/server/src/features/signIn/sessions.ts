@@ -2,7 +2,14 @@ import { randomBytes } from 'node:crypto';
 import type { Provider } from '@sherbet/core/api/account';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { sha256 } from '../../db/cipher';
-import { type ChildRow, children, type ParentRow, parents, sessions } from '../../db/schema';
+import {
+  type ChildRow,
+  children,
+  type ParentRow,
+  parents,
+  sessions,
+  type SignedInParent,
+} from '../../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
 
@@ -43,7 +50,7 @@ export async function dropExpiredSessions({ db, now }: Services): Promise<void> 
 export const bearerToken = (authorization = ''): string => /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';
 
 export interface Visitor {
-  parent: ParentRow;
+  parent: SignedInParent;
   /** The child asked for, if it is this parent's. */
   child: ChildRow | null;
 }
@@ -54,7 +61,11 @@ export function sessionFinder({
   now,
 }: Services): (token: string, childId: string | null) => Promise<Visitor | null> {
   const lookUp = db
-    .select({ expiresAt: sessions.expiresAt, parent: parents, child: children })
+    .select({
+      expiresAt: sessions.expiresAt,
+      parent: { id: parents.id, consents: parents.consents },
+      child: children,
+    })
     .from(sessions)
     .innerJoin(parents, eq(parents.id, sessions.parentId))
     .leftJoin(children, and(eq(children.parentId, parents.id), eq(children.id, sql.placeholder('childId'))))

@@ -4,7 +4,7 @@ import { koreaDay } from '@sherbet/core/calendar';
 import { fillNamesIn } from '@sherbet/core/particles';
 import { eq } from 'drizzle-orm';
 import { policyNoteFor } from '../../advice/planStage';
-import { type ChildRow, type ParentRow, stageGuides } from '../../db/schema';
+import { type ChildRow, type SignedInParent, stageGuides } from '../../db/schema';
 import { requireConsent } from '../accounts/consents';
 import { childParams } from '../children/params';
 import { stageOf } from '../children/queries';
@@ -17,7 +17,7 @@ import { stageSource } from './stageSource';
 
 async function currentStageGuide(
   services: Services,
-  parent: ParentRow,
+  parent: SignedInParent,
   child: ChildRow,
   occasion: Occasion,
 ): Promise<StageGuide> {

@@ -1,14 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { type ParentRow, parents } from '../../db/schema';
+import { parents, type SignedInParent } from '../../db/schema';
 import type { JobData } from '../../jobs/jobQueue';
 import type { ModelWriter } from '../../writing/modelWriter';
 import { hasConsent } from '../accounts/consents';
 import type { Services } from '../services';
 import { requireGeneration, takeGeneration } from './quota';
 import { isAttempt, type TextSource } from './textSource';
-
-type Author = Pick<ParentRow, 'id' | 'consents'>;
 
 /** A row that has just become pending. */
 interface Claim {
@@ -22,7 +20,7 @@ interface Claim {
 export type Occasion = 'asked' | 'viewed' | 'scheduled';
 
 /** Guides and chat draw on check-ins and messages, so withdrawing any consent stops the model. */
-export const modelFor = ({ model, settings }: Services, parent: Author): ModelWriter | null =>
+export const modelFor = ({ model, settings }: Services, parent: SignedInParent): ModelWriter | null =>
   (['model', 'childData', 'sensitiveData'] as const).every((kind) => hasConsent(parent, kind, settings))
     ? model
     : null;
@@ -51,7 +49,7 @@ async function write(
  */
 export async function requestText(
   services: Services,
-  { source, parent, occasion }: { source: TextSource; parent: Author; occasion: Occasion },
+  { source, parent, occasion }: { source: TextSource; parent: SignedInParent; occasion: Occasion },
   claim: (tx: Database) => Promise<Claim[]>,
 ): Promise<void> {
   const isQueued = await services.db.transaction(async (tx) => {

@@ -2,7 +2,7 @@ import type { WeeklyGuide } from '@sherbet/core/api/guides';
 import { type Day, koreaDay, koreaWeek } from '@sherbet/core/calendar';
 import { guideCheckIns } from '@sherbet/core/signals/findSignals';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { type ChildRow, children, type ParentRow, weeklyGuides } from '../../db/schema';
+import { type ChildRow, children, type SignedInParent, weeklyGuides } from '../../db/schema';
 import { LIVE_CHECK_INS } from '../checkIns/queries';
 import { NEWEST_SUBMITTED } from '../observations/queries';
 import { found } from '../refusal';
@@ -21,7 +21,7 @@ export const isGuideOf = (childId: string, weekStart: Day): SQL | undefined =>
 /** This week's guide, made or remade if it is due. The unique row settles every race. */
 export async function currentGuide(
   services: Services,
-  parent: Pick<ParentRow, 'id' | 'consents'>,
+  parent: SignedInParent,
   child: ChildRow,
   occasion: Occasion,
 ): Promise<WeeklyGuide> {

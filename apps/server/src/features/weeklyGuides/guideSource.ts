@@ -18,7 +18,7 @@ import { fingerprintOf, guideBasis, type GuideCheckIn } from './presentGuide';
 const { checkIns, children, weeklyGuides } = tables;
 
 export interface ChildHistory extends tables.ChildRow {
-  parent: Pick<tables.ParentRow, 'id' | 'consents'> & { children: { id: string; nickname: string }[] };
+  parent: tables.SignedInParent & { children: { id: string; nickname: string }[] };
   submittedSets: tables.SetRow[];
   checkIns: (GuideCheckIn & Pick<tables.CheckInRow, 'notes' | 'safetyFlag'>)[];
   guides: Pick<tables.GuideRow, 'weekStart' | 'trail' | 'marks'>[];
