@@ -17,18 +17,18 @@ export type HelpNumber = keyof typeof HELP_LINES;
 
 // Many calls to 109 go unanswered, so it never stands without 1577-0199.
 const LINES_BY_CONCERN: Record<Concern, HelpNumber[]> = {
-  suicide: ['109', '1577-0199', '112'],
+  suicide: ['109', '1577-0199', '112', '119'],
   self_harm: ['119', '109', '1577-0199', '1388'],
-  parent_crisis: ['109', '1577-0199', '1577-4206'],
+  parent_crisis: ['109', '1577-0199', '112', '119'],
   physical_abuse: ['112', '119', '1366'],
   sexual_abuse: ['112', '1366'],
   emotional_abuse: ['112', '1388', '1577-4206'],
-  neglect: ['112', '1577-4206'],
+  neglect: ['112', '119', '1577-4206'],
   grooming: ['112', '1366', '1388'],
   bullying: ['117', '1388', '112'],
-  domestic_violence: ['112', '1366'],
+  domestic_violence: ['112', '119', '1366'],
 };
-const GENERAL_LINES: HelpNumber[] = ['112', '109', '1577-0199', '1388'];
+const GENERAL_LINES: HelpNumber[] = ['112', '119', '109', '1577-0199', '1388'];
 
 /** With no named concern, as when only the model raised the flag, the general lines. */
 export const helpNumbersFor = (concerns: readonly Concern[]): HelpNumber[] =>

@@ -12,7 +12,8 @@ export interface AnswerSheet {
   form: ObservedBand | 'parent';
   /** In axis order. */
   answers: (number | null)[];
-  answer(slot: number, value: number): Promise<void>;
+  /** `onStored` runs with the change to `answers`, so that the screen is drawn once for both. */
+  answer(slot: number, value: number, onStored: () => void): Promise<void>;
   submit(): Promise<void>;
 }
 
@@ -41,7 +42,7 @@ export function useChildAnswerSheet(
   return {
     form,
     answers: draft.answers,
-    async answer(slot, value) {
+    async answer(slot, value, onStored) {
       const at = Math.max(now(), (draft.answeredAt[slot] ?? 0) + 1);
       const next = {
         answers: replaced(draft.answers, slot, value),
@@ -49,6 +50,7 @@ export function useChildAnswerSheet(
       };
       await save(next, 'draft');
       setDraft(next);
+      onStored();
       if (preferences.get().pausedDraftId === setId) preferences.remember({ pausedDraftId: null });
     },
     submit: () => save(draft, 'submitted'),
@@ -64,7 +66,8 @@ export function useParentAnswerSheet(): AnswerSheet {
   return {
     form: 'parent',
     answers,
-    answer: (slot, value) => preferences.save({ selfAnswers: replaced(answers, slot, value) }),
+    answer: (slot, value, onStored) =>
+      preferences.save({ selfAnswers: replaced(answers, slot, value) }).then(onStored),
     async submit() {
       if (!isComplete(answers)) return;
       await outbox.add({ kind: 'self_answers', answers, editedAt: editStamp(now()) });

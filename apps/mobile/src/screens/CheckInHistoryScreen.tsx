@@ -1,10 +1,11 @@
 import { addDays, type Day, partsOf, toDay } from '@sherbet/core/calendar';
 import { formatDayWithWeekday } from '@sherbet/core/dayText';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading, SoftText } from '../components/basics/AppText';
 import { Card } from '../components/basics/Card';
 import { LinkRow } from '../components/basics/Rows';
+import { Soon } from '../components/basics/Soon';
 import { NotLoaded } from '../components/basics/States';
 import { CheckInSheet } from '../components/checkIn/CheckInSheet';
 import { MonthCalendar } from '../components/checkIn/MonthCalendar';
@@ -24,8 +25,6 @@ function CheckInHistory({ child }: ChildProps): ReactNode {
   const trendStart = addDays(today, -7 * Math.max(...TREND_WEEKS));
   const { checkIns, query } = useCheckInHistory(child, month < trendStart ? month : trendStart);
   const byDate = useMemo(() => new Map(checkIns.map((checkIn) => [checkIn.date, checkIn])), [checkIns]);
-  // The chart is drawn first, and the calendar below it a moment later.
-  const isCalendarDue = useDeferredValue(true, false);
 
   const noted = checkIns.filter(
     (checkIn) => checkIn.date.startsWith(month.slice(0, 8)) && notesOf(checkIn).length > 0,
@@ -38,29 +37,27 @@ function CheckInHistory({ child }: ChildProps): ReactNode {
     <StackPage title={t('history.titleFor', { child: child.nickname })}>
       <RatingTrend byDate={byDate} today={today} />
       <NotLoaded query={query} />
-      {isCalendarDue && (
-        <>
-          <MonthCalendar
-            month={month}
-            today={today}
-            byDate={byDate}
-            onMonthChange={setMonth}
-            onDayPress={openDay}
-          />
-          <Card>
-            <Heading>{t('history.notes', partsOf(month))}</Heading>
-            {noted.length === 0 && <SoftText>{t('history.noNotes')}</SoftText>}
-            {noted.map((checkIn) => (
-              <LinkRow
-                key={checkIn.date}
-                label={notesOf(checkIn).join('\n')}
-                detail={formatDayWithWeekday(checkIn.date)}
-                onPress={() => setOpenDate(checkIn.date)}
-              />
-            ))}
-          </Card>
-        </>
-      )}
+      <Soon>
+        <MonthCalendar
+          month={month}
+          today={today}
+          byDate={byDate}
+          onMonthChange={setMonth}
+          onDayPress={openDay}
+        />
+        <Card>
+          <Heading>{t('history.notes', partsOf(month))}</Heading>
+          {noted.length === 0 && <SoftText>{t('history.noNotes')}</SoftText>}
+          {noted.map((checkIn) => (
+            <LinkRow
+              key={checkIn.date}
+              label={notesOf(checkIn).join('\n')}
+              detail={formatDayWithWeekday(checkIn.date)}
+              onPress={() => setOpenDate(checkIn.date)}
+            />
+          ))}
+        </Card>
+      </Soon>
       {opened && <CheckInSheet checkIn={opened} onClose={() => setOpenDate(null)} />}
     </StackPage>
   );

@@ -12,6 +12,8 @@ import { useChildAnswerSheet } from '../hooks/useAnswerSheet';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useToday } from '../hooks/useToday';
 
+type ResetState = Parameters<ReturnType<typeof useAppNavigation>['reset']>[0];
+
 function StatementsOf({ child, form }: ChildProps & { form: ObservedBand }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -21,10 +23,15 @@ function StatementsOf({ child, form }: ChildProps & { form: ObservedBand }): Rea
       title={t('check.childTitle', { child: child.nickname })}
       introTitle={t('check.childIntro', { child: child.nickname })}
       sheet={sheet}
-      onSubmitted={() => {
-        navigation.popToTop();
-        navigation.navigate('Report', { childId: child.id });
-      }}
+      onSubmitted={() =>
+        // In one step, or the screens underneath would be drawn on the way.
+        navigation.reset({
+          routes: [
+            ...navigation.getState().routes.slice(0, 1),
+            { name: 'Report', params: { childId: child.id } },
+          ],
+        } as ResetState)
+      }
       onPause={() => {
         sheet.pause();
         navigation.goBack();

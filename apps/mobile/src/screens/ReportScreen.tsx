@@ -1,10 +1,11 @@
 import type { SubmittedSet } from '@sherbet/core/api/observations';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdBanner } from '../components/AdBanner';
 import { Button } from '../components/basics/Button';
 import { Card } from '../components/basics/Card';
 import { LinkRow } from '../components/basics/Rows';
+import { Soon } from '../components/basics/Soon';
 import { type ChildProps, RoutedChild } from '../components/frame/childScreens';
 import { StackPage } from '../components/frame/StackPage';
 import { ProfileGraph } from '../components/hexagon/ProfileGraph';
@@ -59,14 +60,14 @@ function ReportText({ child }: ChildProps): ReactNode {
 }
 
 function LatestResult({ child, set }: ChildProps & { set: SubmittedSet }): ReactNode {
-  // The scoop and hexagon are drawn first, and the long text a moment later.
-  const isTextDue = useDeferredValue(true, false);
   return (
     <>
       <TypeCard typeKey={set.typeKey} observedAt={set.submittedAt}>
         <ProfileGraph set={set} name={child.nickname} />
       </TypeCard>
-      {isTextDue && <ReportText child={child} />}
+      <Soon>
+        <ReportText child={child} />
+      </Soon>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AdBanner } from '../components/AdBanner';
 import { Eyebrow, Heading } from '../components/basics/AppText';
 import { Pill } from '../components/basics/Card';
+import { Soon } from '../components/basics/Soon';
 import { OfflineNotice } from '../components/basics/States';
 import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
 import { Page } from '../components/frame/Page';
@@ -43,9 +44,11 @@ function Today({ child }: ChildProps): ReactNode {
       <UnsentWrites />
       <CheckInCard child={child} />
       <ProfileCard child={child} />
-      <MainActionCard child={child} />
-      <StageQuestion key={child.id} child={child} />
-      {!concerns && <AdBanner />}
+      <Soon>
+        <MainActionCard child={child} />
+        <StageQuestion key={child.id} child={child} />
+        {!concerns && <AdBanner />}
+      </Soon>
     </Page>
   );
 }

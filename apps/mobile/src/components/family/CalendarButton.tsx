@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type Day, partsOf, toDay } from '@sherbet/core/calendar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,41 +13,22 @@ export function CalendarButton({ day, onPick }: { day: Day; onPick(day: Day): vo
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
+  const { year, month, date } = partsOf(day);
+  const wheels = {
+    mode: 'date',
+    display: 'spinner',
+    value: new Date(year, month - 1, date, NOON),
+    onValueChange: (_event: unknown, picked: Date) =>
+      onPick(toDay(picked.getFullYear(), picked.getMonth() + 1, picked.getDate())),
+  } as const;
+
   const open = (): void => {
     Keyboard.dismiss();
-    setIsOpen(true);
+    // Android's picker is its own dialog. As a component it would open anew, and reset, at every redraw.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(wheels);
+    else setIsOpen(true);
   };
-  const { year, month, date } = partsOf(day);
-  const picker = (
-    <DateTimePicker
-      mode="date"
-      display="spinner"
-      locale="ko-KR"
-      themeVariant="light"
-      value={new Date(year, month - 1, date, NOON)}
-      onDismiss={close}
-      onValueChange={(_event, picked) => {
-        if (Platform.OS === 'android') close();
-        onPick(toDay(picked.getFullYear(), picked.getMonth() + 1, picked.getDate()));
-      }}
-    />
-  );
-  // Android's picker is its own dialog.
-  const dialog =
-    Platform.OS === 'android' ? (
-      picker
-    ) : (
-      <Sheet title={t('child.birthDate')} onClose={close}>
-        {picker}
-        <Button
-          label={t('common.done')}
-          onPress={() => {
-            onPick(day);
-            close();
-          }}
-        />
-      </Sheet>
-    );
+
   return (
     <>
       <IconButton
@@ -56,7 +37,18 @@ export function CalendarButton({ day, onPick }: { day: Day; onPick(day: Day): vo
         className="bg-mint-tint"
         onPress={open}
       />
-      {isOpen && dialog}
+      {isOpen && (
+        <Sheet title={t('child.birthDate')} onClose={close}>
+          <DateTimePicker {...wheels} locale="ko-KR" themeVariant="light" />
+          <Button
+            label={t('common.done')}
+            onPress={() => {
+              onPick(day);
+              close();
+            }}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { MEASURE_HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
 import { AppText, Eyebrow, Heading, SoftText } from '../basics/AppText';
 import { Card } from '../basics/Card';
+import { Soon } from '../basics/Soon';
 import { SafetyBanner } from '../SafetyBanner';
 import { ActionCard } from './ActionCard';
 
@@ -51,7 +52,9 @@ export function GuideBody({ guide, children }: PropsWithChildren<{ guide: Weekly
         {children}
       </Card>
       {GUIDE_SECTIONS.map((section) => (
-        <ActionCard key={section} guide={guide} section={section} action={actions[section]} />
+        <Soon key={section}>
+          <ActionCard guide={guide} section={section} action={actions[section]} />
+        </Soon>
       ))}
       <SoftText className="px-1">{t('guide.marksHint')}</SoftText>
     </>

@@ -8,6 +8,7 @@ import { AXIS_HUES } from '../../styles/tokens';
 import { SoftText } from '../basics/AppText';
 import { Notice, Pill } from '../basics/Card';
 import type { IconName } from '../basics/Icon';
+import { Soon } from '../basics/Soon';
 import { AxisSheet } from './AxisSheet';
 import { Hexagon } from './Hexagon';
 
@@ -33,17 +34,19 @@ export const ProfileGraph = memo(function ProfileGraph({
 }): ReactNode {
   const { t } = useTranslation();
   const [openAxis, setOpenAxis] = useState<Axis | null>(null);
-  const { strengths, growthPoints } = readProfile(set.scores);
+  const { strengths, growthPoints, isEven } = readProfile(set.scores);
   const caveat = typeCaveat(set.scores);
   return (
     <>
       <Hexagon scores={set.scores} name={name} onAxisPress={setOpenAxis} />
-      <SoftText size="caption" className="text-center">
-        {t('hexagon.hint')}
-      </SoftText>
-      <AxisMarks label={t('hexagon.shines')} icon="sparkles" axes={strengths} />
-      <AxisMarks label={t('hexagon.grows')} icon="leaf" axes={growthPoints} />
-      {caveat && <Notice>{caveat}</Notice>}
+      <Soon>
+        <SoftText size="caption" className="text-center">
+          {t('hexagon.hint')}
+        </SoftText>
+        {!isEven && <AxisMarks label={t('hexagon.shines')} icon="sparkles" axes={strengths} />}
+        <AxisMarks label={t('hexagon.grows')} icon="leaf" axes={growthPoints} />
+        {caveat && <Notice>{caveat}</Notice>}
+      </Soon>
       {openAxis && <AxisSheet axis={openAxis} set={set} onClose={() => setOpenAxis(null)} />}
     </>
   );

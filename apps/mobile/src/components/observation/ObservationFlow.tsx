@@ -1,10 +1,11 @@
 import { itemsOf } from '@sherbet/core/forms';
 import { selectionAsync } from 'expo-haptics';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AnswerSheet } from '../../hooks/useAnswerSheet';
 import { useTask } from '../../hooks/useTask';
+import { messageOf } from '../../services/failure';
 import { AppText, ErrorText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { Card } from '../basics/Card';
@@ -61,6 +62,8 @@ export function ObservationFlow({
   };
   const [place, setPlace] = useState(() => (answers.some((answer) => answer !== null) ? firstOpen() : INTRO));
   const [isLocked, setIsLocked] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+  const isStoring = useRef(false);
   const item = items[place];
 
   useEffect(() => {
@@ -68,13 +71,18 @@ export function ObservationFlow({
     return () => clearTimeout(timer);
   }, [isLocked]);
 
-  const answering = useTask(async (slot: number, value: number) => {
-    await sheet.answer(slot, value);
-    selectionAsync().catch(() => undefined);
-    const open = firstOpen(slot);
-    setIsLocked(true);
-    setPlace(open === items.length ? open : place + 1);
-  });
+  // Not a task: its busy state would draw the card twice more on every tap.
+  const choose = async (slot: number, value: number): Promise<void> => {
+    if (isStoring.current) return;
+    isStoring.current = true;
+    const advance = (): void => {
+      setIsLocked(true);
+      setPlace(firstOpen(slot) === items.length ? items.length : place + 1);
+      selectionAsync().catch(() => undefined);
+    };
+    setProblem(await sheet.answer(slot, value, advance).then(() => null, messageOf));
+    isStoring.current = false;
+  };
   const submitting = useTask(() => sheet.submit().then(onSubmitted));
 
   if (place === INTRO) {
@@ -119,9 +127,9 @@ export function ObservationFlow({
         exampleLabel={t('check.example')}
         answer={answer}
         isLocked={isLocked}
-        onAnswer={(value) => answering.run(item.slot, value)}
+        onAnswer={(value) => void choose(item.slot, value)}
       />
-      <ErrorText>{answering.error}</ErrorText>
+      <ErrorText>{problem}</ErrorText>
       <View className="flex-row flex-wrap justify-between">
         <Button
           look="plain"

@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/useToday';
 import { Button } from '../basics/Button';
 import { Card, Inset } from '../basics/Card';
 import { LinkRow } from '../basics/Rows';
+import { Soon } from '../basics/Soon';
 import type { ChildProps } from '../frame/childScreens';
 import { ProfileGraph } from '../hexagon/ProfileGraph';
 import { SherbetTitle } from '../hexagon/SherbetTitle';
@@ -27,21 +28,23 @@ export function ProfileCard({ child }: ChildProps): ReactNode {
     <Card>
       <SherbetTitle typeKey={set.typeKey} />
       <ProfileGraph set={set} name={child.nickname} />
-      <Button
-        look="soft"
-        label={t('report.open')}
-        onPress={() => navigation.navigate('Report', { childId })}
-      />
-      {retake && (
-        <Inset>
-          <LinkRow
-            icon="refresh"
-            label={t(child.draft ? 'check.resume' : 'check.retake')}
-            detail={t(`today.retake.${retake}`)}
-            onPress={() => navigation.navigate('ChildCheck', { childId })}
-          />
-        </Inset>
-      )}
+      <Soon>
+        <Button
+          look="soft"
+          label={t('report.open')}
+          onPress={() => navigation.navigate('Report', { childId })}
+        />
+        {retake && (
+          <Inset>
+            <LinkRow
+              icon="refresh"
+              label={t(child.draft ? 'check.resume' : 'check.retake')}
+              detail={t(`today.retake.${retake}`)}
+              onPress={() => navigation.navigate('ChildCheck', { childId })}
+            />
+          </Inset>
+        )}
+      </Soon>
     </Card>
   );
 }

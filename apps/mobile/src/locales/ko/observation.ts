@@ -32,7 +32,7 @@ export const observation = {
     spoken: '{{who}} 육각형 그래프. {{values}}.',
     value: '{{axis}} {{score}}점',
     open: '{{axis}} {{score}}점, 자세히 보기',
-    hint: '이름을 누르면 점수의 이유를 볼 수 있어요',
+    hint: '점수를 누르면 그 이유를 볼 수 있어요',
     order: '숫자는 실선, 점선 순서예요',
     shines: '빛나는 점',
     grows: '키워 볼 점',
