@@ -19,7 +19,7 @@ import type { StandInReceipt, StoreTransaction } from '@sherbet/core/api/purchas
 import type { Report } from '@sherbet/core/api/reports';
 import type { Day } from '@sherbet/core/calendar';
 import type { AxiosRequestConfig } from 'axios';
-import { Failure } from './failure';
+import { Failure, unreachable } from './failure';
 import type { Send } from './httpClient';
 
 export const PAGE_SIZES = { checkIns: 100, chat: 40, pastGuides: 26 };
@@ -68,26 +68,36 @@ export interface Backend {
   forSession(token: string, onExpired: () => void): ParentApi;
 }
 
+/** A Wi-Fi login page may answer in JSON too, which must neither acknowledge a write nor replace Home. */
+async function holding<Reply extends object>(field: keyof Reply, sent: Promise<Reply>): Promise<Reply> {
+  const reply = await sent;
+  if (!(field in reply)) throw unreachable();
+  return reply;
+}
+
 function parentApi(send: <Reply>(request: AxiosRequestConfig) => Promise<Reply>): ParentApi {
   const get = <Reply>(url: string, params?: object): Promise<Reply> => send({ url, params });
   const sender =
     (method: string) =>
     <Reply>(url: string, data: object = {}): Promise<Reply> =>
       send({ method, url, data });
-  const [post, put, patch, remove] = [sender('POST'), sender('PUT'), sender('PATCH'), sender('DELETE')];
+  const [post, put, patch] = [sender('POST'), sender('PUT'), sender('PATCH')];
+  const remove = (url: string, data?: object): Promise<Done> =>
+    holding('done', sender('DELETE')<Done>(url, data));
   const child = (id: string, path = ''): string => `/children/${id}${path}`;
   return {
-    home: () => get('/home'),
+    home: () => holding('children', get<Home>('/home')),
     saveConsents: (consents) => put('/me/consents', consents),
-    changeParent: (input) => patch('/me', input),
+    changeParent: (input) => holding('adFree', patch<Parent>('/me', input)),
     addChild: (input) => post('/children', input),
     changeChild: (id, changes) => patch(child(id), changes),
     removeChild: (id) => remove(child(id)),
-    saveSet: (id, setId, input) => put(child(id, `/observations/${setId}`), input),
+    saveSet: (id, setId, input) =>
+      holding('answers', put<ObservationSet>(child(id, `/observations/${setId}`), input)),
     pastSets: (id) => get(child(id, '/observations')),
     requestReport: (id, reportId) => post(child(id, '/reports'), { id: reportId }),
     report: (id, reportId) => get(child(id, `/reports/${reportId}`)),
-    saveCheckIn: (id, date, input) => put(child(id, `/check-ins/${date}`), input),
+    saveCheckIn: (id, date, input) => holding('mood', put<CheckIn>(child(id, `/check-ins/${date}`), input)),
     removeCheckIn: (id, date, input) => remove(child(id, `/check-ins/${date}`), input),
     checkIns: (id, before) => get(child(id, '/check-ins'), { before, limit: PAGE_SIZES.checkIns }),
     weeklyGuide: (id) => get(child(id, '/weekly-guide')),
@@ -95,7 +105,7 @@ function parentApi(send: <Reply>(request: AxiosRequestConfig) => Promise<Reply>)
     pastGuides: (id, before) => get(child(id, '/weekly-guides'), { before, limit: PAGE_SIZES.pastGuides }),
     pastGuide: (id, weekStart) => get(child(id, `/weekly-guides/${weekStart}`)),
     markAction: (id, weekStart, actionId, input) =>
-      put(child(id, `/weekly-guides/${weekStart}/marks/${actionId}`), input),
+      holding('done', put<Done>(child(id, `/weekly-guides/${weekStart}/marks/${actionId}`), input)),
     stageGuide: (id) => get(child(id, '/stage-guide')),
     renewStageGuide: (id) => post(child(id, '/stage-guide')),
     requestInsight: (input) => post('/relationship-insights', input),
@@ -104,7 +114,7 @@ function parentApi(send: <Reply>(request: AxiosRequestConfig) => Promise<Reply>)
     sendChat: (id, input) => post(child(id, '/chat'), input),
     clearChat: (id) => remove(child(id, '/chat')),
     reportReply: (id, messageId) => put(child(id, `/chat/${messageId}/report`)),
-    recordPurchase: (transaction) => post('/purchases', transaction),
+    recordPurchase: (transaction) => holding('adFree', post<Parent>('/purchases', transaction)),
     standInReceipt: () => get('/stand-in-store/receipt'),
     buyAtStandIn: () => put('/stand-in-store/receipt'),
     exportAccount: () => get('/account/export'),

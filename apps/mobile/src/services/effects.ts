@@ -4,6 +4,7 @@ import type { WeeklyGuide } from '@sherbet/core/api/guides';
 import type { ChildOverview, Home } from '@sherbet/core/api/home';
 import type { ObservationSet, SubmittedSet } from '@sherbet/core/api/observations';
 import type { Day } from '@sherbet/core/calendar';
+import { mergeDrafts } from '@sherbet/core/drafts';
 import { type ActionMark, mapSections } from '@sherbet/core/guide';
 
 /** A change to what the screens show. The same code lays a waiting write over the cache and settles a sent one. */
@@ -36,7 +37,10 @@ const isSubmitted = (set: ObservationSet): set is SubmittedSet => set.status ===
 
 function withSet(child: ChildOverview, set: ObservationSet): ChildOverview {
   const { latestSet, draft } = child;
-  if (!isSubmitted(set)) return latestSet?.id === set.id ? child : { ...child, draft: set };
+  if (!isSubmitted(set)) {
+    if (latestSet?.id === set.id) return child;
+    return { ...child, draft: draft?.id === set.id ? { ...set, ...mergeDrafts(draft, set) } : set };
+  }
   const isOlder = latestSet && latestSet.id !== set.id && latestSet.submittedAt > set.submittedAt;
   const result = isOlder ? {} : { latestSet: set, scores: set.scores, typeKey: set.typeKey };
   return { ...child, ...result, draft: draft?.id === set.id ? null : draft };

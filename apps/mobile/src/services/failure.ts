@@ -18,5 +18,6 @@ export class Failure extends Error {
 }
 
 export const unreachable = (): Failure => new Failure('retry', t('failure.unreachable'));
+export const notStored = (): Failure => new Failure('storage', t('failure.storage'));
 export const messageOf = (error: unknown): string =>
   error instanceof Failure ? error.message : t('failure.unknown');

@@ -7,7 +7,10 @@ export const REQUEST_LIMIT_MS = 20_000;
 export type Send = <Reply>(request: AxiosRequestConfig, token?: string) => Promise<Reply>;
 
 const isErrorReply = (body: unknown): body is ErrorReply =>
-  typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+  ['code', 'message'].every((field) => {
+    const value: unknown = Object(body)[field];
+    return typeof value === 'string' && value !== '';
+  });
 
 /** A Wi-Fi login page or a proxy can answer with any status, so only our own kind of reply counts. */
 function accept(response: AxiosResponse<unknown>): AxiosResponse {

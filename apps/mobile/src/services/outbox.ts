@@ -1,7 +1,6 @@
-import { t } from 'i18next';
-import { Failure } from './failure';
+import { Failure, notStored } from './failure';
 import { type QueuedWrite, supersedes } from './queuedWrites';
-import { pack, type PhoneStorage, readUnder, unpack } from './storage';
+import { keysUnder, pack, type PhoneStorage, readUnder, unpack } from './storage';
 import { Watched } from './watched';
 
 const BACKOFF_MS = { first: 1000, longest: 30_000 };
@@ -45,7 +44,7 @@ export class Outbox {
         const entry = unpack<Omit<OutboxEntry, 'key'>>(text);
         return entry ? [{ ...entry, key }] : [];
       });
-      this.lastNumber = Math.max(this.lastNumber, Number(stored.at(-1)?.[0].slice(this.prefix.length)) || 0);
+      this.numberAfter(stored.at(-1)?.[0]);
       this.isLoaded = true;
       this.entries.set(entries);
     });
@@ -53,18 +52,19 @@ export class Outbox {
 
   /** Resolves once the write is in the phone's storage, and not before. */
   async add(write: QueuedWrite): Promise<void> {
-    await this.inTurn(async () => {
+    const added = await this.inTurn(async () => {
+      // Even while the queue cannot be read, a new write must take its place at the end.
+      if (!this.isLoaded) this.numberAfter((await keysUnder(this.storage, this.prefix)).at(-1));
       this.lastNumber = Math.max(this.lastNumber + 1, this.now());
       const key = this.prefix + String(this.lastNumber).padStart(15, '0');
-      await this.storage.setItem(key, pack({ write })).catch(() => {
-        throw new Failure('storage', t('failure.storage'));
-      });
+      await this.storage.setItem(key, pack({ write }));
       this.entries.set([...this.entries.get(), { key, write }]);
+      return key;
+    }).catch(() => {
+      throw notStored();
     });
     // The write is safe whether or not this tidying succeeds.
-    await this.discard((entry) => entry.write !== write && supersedes(write, entry.write)).catch(
-      () => undefined,
-    );
+    await this.discard((entry) => entry.key < added && supersedes(write, entry.write)).catch(() => undefined);
     if (this.failures === 0) void this.replay();
   }
 
@@ -101,7 +101,10 @@ export class Outbox {
   private async drain(): Promise<void> {
     try {
       await this.load();
-      for (let next = this.next(); next; next = this.next()) await this.sendEntry(next);
+      for (let next = this.next(); next; next = this.next()) {
+        await this.sendEntry(next);
+        this.failures = 0;
+      }
       this.failures = 0;
     } catch {
       const wait = Math.min(BACKOFF_MS.first * 2 ** this.failures++, BACKOFF_MS.longest);
@@ -128,12 +131,17 @@ export class Outbox {
     return this.inTurn(async () => {
       const entry = this.entries.get().find((one) => one.key === key);
       if (!entry || this.isStopped) return;
-      await this.storage.setItem(key, pack({ write: entry.write, refusal }));
+      // A full phone must not block the queue. Unstored, the refusal is only met again after a restart.
+      await this.storage.setItem(key, pack({ write: entry.write, refusal })).catch(() => undefined);
       this.entries.set(this.entries.get().map((one) => (one === entry ? { ...one, refusal } : one)));
     });
   }
 
-  private inTurn(step: () => Promise<void>): Promise<void> {
+  private numberAfter(key = ''): void {
+    this.lastNumber = Math.max(this.lastNumber, Number(key.slice(this.prefix.length)) || 0);
+  }
+
+  private inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
     const done = this.storing.then(step);
     this.storing = done.catch(() => undefined);
     return done;

@@ -4,6 +4,7 @@ import type { Home } from '@sherbet/core/api/home';
 import { type InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { ParentApi } from './backend';
 import { type Effect, onCheckIns, onGuide, onHome } from './effects';
+import { Failure } from './failure';
 import { Outbox, outboxPrefix } from './outbox';
 import { PreferenceStore, preferencesKey } from './preferences';
 import { childOf, deliver, isDraft, type QueuedWrite } from './queuedWrites';
@@ -103,10 +104,15 @@ export class ParentStore {
   }
 
   private async send(write: QueuedWrite): Promise<void> {
-    this.settle(await deliver(this.api, write));
+    const childId = childOf(write);
+    const effect = await deliver(this.api, write).catch((error: unknown) => {
+      // A refusal often means that another phone has changed something, which the parent needs to see.
+      if (error instanceof Failure && error.kind === 'refused') void this.refresh(childId);
+      throw error;
+    });
+    this.settle(effect);
     // The cache holds the result before the queue lets go, so a restart in between still shows it.
     await this.cache.written();
-    const childId = childOf(write);
     const waiting = this.outbox.entries
       .get()
       .filter((entry) => !entry.refusal && childOf(entry.write) === childId);

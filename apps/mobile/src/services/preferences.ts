@@ -1,6 +1,5 @@
 import type { ChatInput } from '@sherbet/core/api/chat';
-import { t } from 'i18next';
-import { Failure } from './failure';
+import { notStored } from './failure';
 import { pack, type PhoneStorage, unpack } from './storage';
 import { Watched } from './watched';
 
@@ -28,10 +27,20 @@ const DEFAULTS: Preferences = {
   unsentChat: {},
 };
 
+/** For what was entered while the stored values could not be read: neither side may be lost. */
+function joined(stored: Preferences, entered: Partial<Preferences>): Preferences {
+  const unsentChat = { ...stored.unsentChat };
+  for (const [childId, messages] of Object.entries(entered.unsentChat ?? {}))
+    unsentChat[childId] = [...(unsentChat[childId] ?? []), ...messages];
+  return { ...stored, ...entered, typedChat: { ...stored.typedChat, ...entered.typedChat }, unsentChat };
+}
+
 export const preferencesKey = (parentId: string): string => `preferences/${parentId}`;
 
 export class PreferenceStore extends Watched<Preferences> {
   private isStopped = false;
+  /** Null once the stored values have been read. */
+  private enteredUnread: Partial<Preferences> | null = {};
 
   constructor(
     private readonly storage: PhoneStorage,
@@ -41,16 +50,21 @@ export class PreferenceStore extends Watched<Preferences> {
   }
 
   async load(): Promise<void> {
-    this.set({ ...DEFAULTS, ...unpack<Preferences>(await this.storage.getItem(this.key).catch(() => null)) });
+    await this.read().catch(() => undefined);
   }
 
   /** Shows at once, and rejects if the phone could not keep it. */
   async save(changes: Partial<Preferences>): Promise<void> {
     this.set({ ...this.get(), ...changes });
-    if (this.isStopped) return;
-    await this.storage.setItem(this.key, pack(this.get())).catch(() => {
-      throw new Failure('storage', t('failure.storage'));
-    });
+    try {
+      if (this.enteredUnread) {
+        Object.assign(this.enteredUnread, changes);
+        await this.read();
+      }
+      if (!this.isStopped) await this.storage.setItem(this.key, pack(this.get()));
+    } catch {
+      throw notStored();
+    }
   }
 
   /** For a choice that does no harm if it lasts only until the app closes. */
@@ -60,5 +74,12 @@ export class PreferenceStore extends Watched<Preferences> {
 
   stop(): void {
     this.isStopped = true;
+  }
+
+  private async read(): Promise<void> {
+    const stored = unpack<Preferences>(await this.storage.getItem(this.key));
+    const entered = this.enteredUnread;
+    this.enteredUnread = null;
+    if (entered) this.set(joined({ ...DEFAULTS, ...stored }, entered));
   }
 }

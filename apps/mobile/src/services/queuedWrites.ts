@@ -25,9 +25,13 @@ export const childOf = (write: QueuedWrite): string | null => ('childId' in writ
 export const isDraft = (write: QueuedWrite): boolean =>
   write.kind === 'answers' && write.input.status === 'draft';
 
-/** A write of answers holds every answer so far, so an earlier draft of the set need not be sent. */
+/** An earlier draft need not be sent once a later write holds each of its answers, or a newer one. */
 export const supersedes = (later: QueuedWrite, earlier: QueuedWrite): boolean =>
-  later.kind === 'answers' && earlier.kind === 'answers' && later.setId === earlier.setId && isDraft(earlier);
+  later.kind === 'answers' &&
+  earlier.kind === 'answers' &&
+  later.setId === earlier.setId &&
+  isDraft(earlier) &&
+  earlier.input.answeredAt.every((at, slot) => at <= (later.input.answeredAt[slot] ?? 0));
 
 /** What the screens show while the write waits: the phone's own working of what the server will do. */
 export function expectedEffect(write: QueuedWrite): Effect {

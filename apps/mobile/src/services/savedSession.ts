@@ -47,8 +47,16 @@ export async function forgetSession(
 ): Promise<void> {
   await Promise.allSettled([
     vault.erase(),
-    storage.multiRemove([OWNER_KEY, ...(isAccountGone ? [preferencesKey(parentId)] : [])]),
+    storage.multiRemove([OWNER_KEY]),
     removeUnder(storage, CACHE_ROOT),
-    isAccountGone && removeUnder(storage, outboxPrefix(parentId)),
+    isAccountGone && forgetParent(storage, parentId),
+  ]);
+}
+
+/** What is kept for a parent between sessions. */
+export async function forgetParent(storage: PhoneStorage, parentId: string): Promise<void> {
+  await Promise.allSettled([
+    storage.multiRemove([preferencesKey(parentId)]),
+    removeUnder(storage, outboxPrefix(parentId)),
   ]);
 }

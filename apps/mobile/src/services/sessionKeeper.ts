@@ -1,7 +1,8 @@
 import type { Session } from '@sherbet/core/api/account';
 import type { Device } from './device';
+import { Failure } from './failure';
 import { ParentStore } from './parentStore';
-import { forgetSession, loadSession, type SavedSession, saveSession } from './savedSession';
+import { forgetParent, forgetSession, loadSession, type SavedSession, saveSession } from './savedSession';
 import { Watched } from './watched';
 
 export type SessionState =
@@ -14,6 +15,8 @@ type Keeping = Pick<Device, 'backend' | 'storage' | 'vault' | 'notifier' | 'shar
 /** Who is signed in on this phone, and all that follows from signing in and out. */
 export class SessionKeeper extends Watched<SessionState> {
   private ending: Promise<unknown> = Promise.resolve();
+  /** The session whose request to delete the account went unanswered. A 401 then means that it worked. */
+  private maybeDeleted: ParentStore | null = null;
 
   constructor(
     private readonly device: Keeping,
@@ -43,13 +46,16 @@ export class SessionKeeper extends Watched<SessionState> {
   }
 
   async deleteAccount(store: ParentStore): Promise<void> {
-    await store.api.deleteAccount();
+    await store.api.deleteAccount().catch((error: unknown) => {
+      if (error instanceof Failure && error.kind === 'retry') this.maybeDeleted = store;
+      throw error;
+    });
     await this.leave(store, 'deleted');
   }
 
   private async enter({ token, parentId }: SavedSession): Promise<void> {
     const api = this.device.backend.forSession(token, () => {
-      if (this.isCurrent(store)) void this.leave(store, 'expired');
+      if (this.isCurrent(store)) void this.leave(store, store === this.maybeDeleted ? 'deleted' : 'expired');
     });
     const store: ParentStore = new ParentStore(parentId, api, this.device.storage, this.now);
     await store.open();
@@ -63,9 +69,13 @@ export class SessionKeeper extends Watched<SessionState> {
 
   private async leave(store: ParentStore, reason: 'signed_out' | 'expired' | 'deleted'): Promise<void> {
     const { device } = this;
-    this.set({ status: 'guest', hasExpired: reason === 'expired' });
+    // A late reply must not end the session of whoever has signed in since.
+    const isCurrent = this.isCurrent(store);
+    if (isCurrent || this.get().status === 'guest')
+      this.set({ status: 'guest', hasExpired: reason === 'expired' });
     this.ending = this.ending.then(async () => {
       await store.close();
+      if (!isCurrent) return reason === 'deleted' && forgetParent(device.storage, store.parentId);
       await forgetSession(device, store.parentId, reason === 'deleted');
       await Promise.allSettled([device.notifier.cancelAll(), Promise.resolve().then(device.sharing.clear)]);
     });
