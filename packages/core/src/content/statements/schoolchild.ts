@@ -54,7 +54,7 @@ export const SCHOOLCHILD_STATEMENTS: ChildStatements = {
       example: '밥을 먹다가 학교가 하늘을 나는 날의 이야기를 펼쳐요.',
     },
     {
-      text: '필요한 물건이 없으면 기발한 것으로 대신해요',
+      text: '없는 물건 대신 다른 것을 기발하게 활용해요',
       example: '책 받침대가 없자 옷걸이를 구부려 써요.',
     },
   ],

@@ -39,7 +39,7 @@ export const TEEN_STATEMENTS: ChildStatements = {
   creativity: [
     { text: '글이나 그림, 음악, 영상을 직접 창작해요', example: '등굣길 풍경을 찍어 짧은 영화처럼 엮어요.' },
     {
-      text: '물건이나 공간을 독특한 자기 식으로 디자인해요',
+      text: '물건이나 공간을 자기만의 방식으로 디자인해요',
       example: '밋밋한 천 가방에 단추와 자투리 천으로 무늬를 넣어요.',
     },
     {
