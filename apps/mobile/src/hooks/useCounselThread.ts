@@ -2,13 +2,16 @@ import type { ChatMessage } from '@sherbet/core/api/chat';
 import type { Topic } from '@sherbet/core/topics';
 import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useParentStore, usePreference } from '../contexts/ParentStoreContext';
 import { PAGE_SIZES } from '../services/backend';
 import type { UnsentMessage } from '../services/preferences';
+import { Watched } from '../services/watched';
 import { type Task, useTask } from './useTask';
 
 const NONE: UnsentMessage[] = [];
+/** The ids of messages on their way. A request outlives its screen when the parent switches child. */
+const inFlight = new Watched<readonly string[]>([]);
 
 export interface CounselThread {
   /** Oldest first. */
@@ -35,7 +38,8 @@ export function useCounselThread(childId: string): CounselThread {
   });
   const messages = useMemo(() => query.data?.pages.flat().reverse() ?? [], [query.data]);
   const kept = usePreference(({ unsentChat }) => unsentChat[childId] ?? NONE);
-  const [sendingId, setSendingId] = useState<string | null>(null);
+  const awaited = useSyncExternalStore(inFlight.subscribe, inFlight.get);
+  const sendingId = kept.find(({ id }) => awaited.includes(id))?.id ?? null;
 
   const changeUnsent = (change: (unsent: UnsentMessage[]) => UnsentMessage[]): void => {
     const { unsentChat } = preferences.get();
@@ -57,20 +61,27 @@ export function useCounselThread(childId: string): CounselThread {
 
   const sending = useTask(async (message: UnsentMessage) => {
     changeUnsent((unsent) => [...unsent.filter(({ id }) => id !== message.id), message]);
-    setSendingId(message.id);
-    const { messages: exchange } = await api.sendChat(childId, message).finally(() => setSendingId(null));
+    inFlight.set([...inFlight.get(), message.id]);
+    const { messages: exchange } = await api
+      .sendChat(childId, message)
+      .finally(() => inFlight.set(inFlight.get().filter((id) => id !== message.id)));
     const isNew = ({ id }: ChatMessage): boolean => !exchange.some((one) => one.id === id);
     await changePages(([newest = [], ...older]) => [[...exchange, ...newest.filter(isNew)], ...older]);
     withdraw(message.id);
   });
 
+  // A message whose reply was lost on the way turns up in the thread by itself, and need not be kept.
+  const isInThread = ({ id }: UnsentMessage): boolean => messages.some((message) => message.id === id);
+  useEffect(() => {
+    if (kept.some(isInThread)) changeUnsent((unsent) => unsent.filter((message) => !isInThread(message)));
+  });
+
   return {
     messages,
     query,
-    // A message whose reply was lost on the way turns up in the thread by itself.
-    unsent: kept.filter(({ id }) => !messages.some((message) => message.id === id)),
+    unsent: kept.filter((message) => !isInThread(message)),
     sendingId,
-    sending,
+    sending: { ...sending, isBusy: sending.isBusy || sendingId !== null },
     ask: (text, topic) => sending.run({ id: randomUUID(), text, topic }),
     withdraw,
     async clear() {

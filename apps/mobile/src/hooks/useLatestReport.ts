@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ChildOverview } from '@sherbet/core/api/home';
 import type { Report } from '@sherbet/core/api/reports';
 import { useQuery } from '@tanstack/react-query';
@@ -18,7 +19,7 @@ const POLL_MS = 700;
 /** The report on the child's newest check. Home holds it, so it is there offline; a pending one is polled. */
 export function useLatestReport(child: ChildOverview): TextProgress & { report: Report | null } {
   const store = useParentStore();
-  const [isOnline, isWaiting] = [useIsOnline(), useIsWaiting(child.id)];
+  const [isOnline, isFocused, isWaiting] = [useIsOnline(), useIsFocused(), useIsWaiting(child.id)];
   const ofLatestSet = (report: Report | null): Report | null =>
     report?.observationSetId === child.latestSet?.id ? report : null;
   const [report, next] = [ofLatestSet(child.report), ofLatestSet(child.nextReport)];
@@ -44,7 +45,8 @@ export function useLatestReport(child: ChildOverview): TextProgress & { report: 
       if (latest && latest.status !== 'pending') settle(latest);
       return null;
     },
-    enabled: isOnline && isAwaited && !isHeld,
+    // A screen out of sight keeps the child that it last showed, so it would never see the report arrive.
+    enabled: isOnline && isFocused && isAwaited && !isHeld,
     staleTime: 0,
     refetchInterval: ({ state }) => state.status !== 'error' && POLL_MS,
   });

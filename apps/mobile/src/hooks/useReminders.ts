@@ -7,8 +7,8 @@ import { useParentStore, usePreference } from '../contexts/ParentStoreContext';
 import { Failure } from '../services/failure';
 import type { ReminderTarget } from '../services/notifier';
 import { phoneDay } from '../services/phoneClock';
-import { useAppNavigation } from './useAppNavigation';
-import { useToday } from './useToday';
+import { type StackRoutes, useAppNavigation } from './useAppNavigation';
+import { useToday, useUtcOffset } from './useToday';
 
 interface ReminderChoice {
   isOn: boolean;
@@ -37,7 +37,8 @@ export function useReminderChoice(): ReminderChoice {
 export function useReminderSchedule(): void {
   const { notifier } = useDevice();
   const { children } = useFamily();
-  const today = useToday();
+  // Reminders are set as instants, so another time zone needs new ones.
+  const [today, utcOffset] = [useToday(), useUtcOffset()];
   const isOn = usePreference(({ wantsReminders }) => wantsReminders === true) && children.length > 0;
   const isTodayDone = children.every(({ checkIns }) => checkIns.some(({ date }) => date === today));
   const firstDay = isTodayDone ? addDays(today, 1) : today;
@@ -47,7 +48,7 @@ export function useReminderSchedule(): void {
     void Promise.allSettled(
       isOn ? [notifier.scheduleDaily('20:00', firstDay), notifier.onWeeklyGuide()] : [notifier.cancelAll()],
     );
-  }, [notifier, isOn, firstDay]);
+  }, [notifier, isOn, firstDay, utcOffset]);
 }
 
 /** A tap on the daily reminder opens the check-in of a child who has none; the weekly one opens the guide. */
@@ -60,8 +61,12 @@ export function useReminderTaps(): void {
     const child = [selectedChild, ...children].find(
       (one) => one && !one.checkIns.some((day) => day.date === date),
     );
-    if (target === 'check_in' && child) navigation.navigate('CheckIn', { childId: child.id, date });
-    else navigation.popTo('Tabs', { screen: target === 'guide' ? 'Guide' : 'Today' });
+    if (target === 'guide' || !child)
+      return navigation.popTo('Tabs', { screen: target === 'guide' ? 'Guide' : 'Today' });
+    // Pushed, because navigating would take over another day's open form and lose what is typed in it.
+    const front = navigation.getState().routes.at(-1)?.params as Partial<StackRoutes['CheckIn']> | undefined;
+    if (front?.childId !== child.id || front.date !== date)
+      navigation.push('CheckIn', { childId: child.id, date });
   });
   useEffect(() => notifier.onOpened((target) => open(target)), [notifier]);
 }

@@ -17,3 +17,7 @@ function subscribe(listener: () => void): () => void {
 
 /** The phone's own date, kept current while the app runs. */
 export const useToday = (): Day => useSyncExternalStore(subscribe, () => phoneDay(Date.now()));
+
+/** Changes when the phone moves to another time zone. */
+export const useUtcOffset = (): number =>
+  useSyncExternalStore(subscribe, () => new Date().getTimezoneOffset());

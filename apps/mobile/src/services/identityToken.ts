@@ -14,7 +14,7 @@ async function fromGoogle(): Promise<SignInInput | null> {
   const { data } = await GoogleSignin.signIn();
   if (!data) return null;
   // Only the token is needed, and the next sign-in should offer the choice of account again.
-  await GoogleSignin.signOut();
+  await GoogleSignin.signOut().catch(() => undefined);
   return { identityToken: data.idToken ?? '' };
 }
 
