@@ -1,0 +1,358 @@
+import { birthDateProblem, formFor, suggestStage } from '@sherbet/core/age';
+import { chatInput } from '@sherbet/core/api/chat';
+import { checkInInput } from '@sherbet/core/api/checkIns';
+import { childInput } from '@sherbet/core/api/children';
+import { observationInput } from '@sherbet/core/api/observations';
+import { koreaDay, koreaWeek } from '@sherbet/core/calendar';
+import { checkInDateProblem } from '@sherbet/core/checkIns';
+import { blankDraft, mergeDrafts } from '@sherbet/core/drafts';
+import { FORM_VERSION } from '@sherbet/core/forms';
+import { screenForConcerns } from '@sherbet/core/safety/screen';
+import { CHILD_ITEM_COUNT, scoreAnswers, typeKeyOf } from '@sherbet/core/scoring';
+import { randomUUID } from 'node:crypto';
+import { PAGE_SIZES } from '../../src/services/backend';
+import { Failure } from '../../src/services/failure';
+import { guideText, insightText, REPLIES, reportText, stageText } from './fakeTexts';
+
+export const NO_CONSENT = '동의하지 않은 정보는 저장할 수 없어요.';
+const DONE = { done: true };
+const now = () => new Date().toISOString();
+const today = () => koreaDay(Date.now());
+
+function refuseIf(message, field?) {
+  if (message) throw new Failure('refused', message, field);
+}
+
+/** One parent's rows, and every call of the API on them. */
+export class FakeAccount {
+  parent;
+  children = [];
+  /** Texts being written or done, by id, each with the step that words it. */
+  texts = new Map();
+
+  constructor(server, authProvider) {
+    this.server = server;
+    const consents = { childData: false, sensitiveData: false, model: false };
+    const blank = { nickname: '', adFree: false, pushToken: null, selfScores: null };
+    this.parent = { id: randomUUID(), authProvider, createdAt: now(), consents, ...blank };
+  }
+
+  rowsOf(childId) {
+    const rows = this.children.find(({ child }) => child.id === childId);
+    refuseIf(!rows && '아이를 찾을 수 없어요.');
+    return rows;
+  }
+
+  /** Makes a text pending. Its earlier words stay until the new ones are ready. */
+  startText(id, fields, word) {
+    const { text, version = 0 } = this.texts.get(id) ?? {};
+    const pending = { id, writer: null, ...fields, ...text, status: 'pending' };
+    this.texts.set(id, { text: pending, version, word });
+    return pending;
+  }
+
+  readText(id) {
+    const job = this.texts.get(id);
+    if (job?.text.status === 'pending') {
+      const status = this.server.writing;
+      Object.assign(
+        job.text,
+        { status },
+        status === 'ready' && { writer: 'built_in', ...job.word(++job.version) },
+      );
+    }
+    return job?.text ?? null;
+  }
+
+  childOf({ child }) {
+    const suggested = suggestStage(child.birthDate, today());
+    return { ...child, schoolStage: child.stageChosenOver ? child.schoolStage : suggested };
+  }
+
+  home() {
+    const children = this.children.map((rows) => {
+      const { id } = rows.child;
+      const latestSet = this.pastSets(id)[0] ?? null;
+      const reports = rows.reportIds.map((reportId) => this.readText(reportId));
+      return {
+        ...this.childOf(rows),
+        scores: latestSet?.scores ?? null,
+        typeKey: latestSet?.typeKey ?? null,
+        latestSet,
+        draft: [...rows.sets.values()].find(({ status }) => status === 'draft') ?? null,
+        report: reports.findLast(({ status }) => status === 'ready') ?? null,
+        nextReport: reports.slice(-1).find(({ status }) => status !== 'ready') ?? null,
+        checkIns: this.checkIns(id).slice(0, 8),
+        guide: this.readText(`${id}/${koreaWeek(Date.now())}`),
+      };
+    });
+    return { parent: this.parent, children, service: this.server.offer };
+  }
+
+  saveConsents(consents) {
+    return Object.assign(this.parent, { consents });
+  }
+
+  changeParent({ nickname, selfAnswers }) {
+    return Object.assign(
+      this.parent,
+      nickname && { nickname },
+      selfAnswers && { selfScores: scoreAnswers(selfAnswers) },
+    );
+  }
+
+  addChild(input) {
+    const { id = randomUUID(), ...fields } = childInput.parse(input);
+    refuseIf(!this.parent.consents.childData && NO_CONSENT);
+    refuseIf(birthDateProblem(fields.birthDate, today()), 'birthDate');
+    if (!this.children.some(({ child }) => child.id === id)) {
+      const child = { id, parentId: this.parent.id, sex: null, stageChosenOver: null, createdAt: now() };
+      this.children.push({ child, sets: new Map(), reportIds: [], checkIns: new Map(), chat: [] });
+    }
+    return this.changeChild(id, fields);
+  }
+
+  changeChild(childId, changes) {
+    const rows = this.rowsOf(childId);
+    const child = Object.assign(rows.child, changes);
+    const suggested = suggestStage(child.birthDate, today());
+    child.stageChosenOver = child.schoolStage && child.schoolStage !== suggested ? suggested : null;
+    return this.childOf(rows);
+  }
+
+  removeChild(childId) {
+    this.children.splice(this.children.indexOf(this.rowsOf(childId)), 1);
+    return DONE;
+  }
+
+  saveSet(childId, id, input) {
+    const { child, sets } = this.rowsOf(childId);
+    refuseIf(!this.parent.consents.childData && NO_CONSENT);
+    if (sets.get(id)?.status === 'submitted') return sets.get(id);
+    const blank = blankDraft(CHILD_ITEM_COUNT);
+    const {
+      status,
+      form = formFor(child.birthDate, today()),
+      editedAt = now(),
+      ...given
+    } = observationInput.parse(input);
+    const merged = mergeDrafts(sets.get(id) ?? blank, { ...blank, ...given });
+    const scores = status === 'submitted' ? scoreAnswers(merged.answers) : null;
+    const result = {
+      scores,
+      typeKey: scores && typeKeyOf(scores),
+      submittedAt: scores && new Date(editedAt).toISOString(),
+    };
+    sets.set(id, { id, childId, form, formVersion: FORM_VERSION, status, ...merged, ...result });
+    if (scores) this.requestReport(childId, randomUUID());
+    return sets.get(id);
+  }
+
+  pastSets(childId) {
+    const { sets, reportIds } = this.rowsOf(childId);
+    const reportOf = (set) => reportIds.findLast((id) => this.texts.get(id).text.observationSetId === set.id);
+    return [...sets.values()]
+      .filter(({ scores }) => scores)
+      .map((set) => ({ ...set, reportId: reportOf(set) ?? null }))
+      .reverse();
+  }
+
+  requestReport(childId, id) {
+    const { child, reportIds } = this.rowsOf(childId);
+    if (reportIds.includes(id)) return this.readText(id);
+    const [{ id: observationSetId, scores, typeKey, submittedAt: observedAt }] = this.pastSets(childId);
+    const version = reportIds.push(id);
+    const fields = {
+      childId,
+      observationSetId,
+      scores,
+      typeKey,
+      observedAt,
+      sections: null,
+      createdAt: now(),
+    };
+    return this.startText(id, fields, () => reportText(child.nickname, version));
+  }
+
+  report(_childId, id) {
+    return this.readText(id);
+  }
+
+  saveCheckIn(childId, date, input) {
+    const { mood, energy, sleep, note, editedAt = `${today()}T00:00:00+09:00` } = checkInInput.parse(input);
+    refuseIf(!this.parent.consents.sensitiveData && NO_CONSENT);
+    refuseIf(checkInDateProblem(date, editedAt.slice(0, 10)), 'date');
+    const safetyFlag = screenForConcerns(note ?? '').length > 0;
+    const checkIn = {
+      id: date,
+      childId,
+      date,
+      mood,
+      energy,
+      sleep,
+      note: note || null,
+      otherNotes: [],
+      safetyFlag,
+      editedAt,
+    };
+    this.rowsOf(childId).checkIns.set(date, checkIn);
+    return checkIn;
+  }
+
+  removeCheckIn(childId, date) {
+    this.rowsOf(childId).checkIns.delete(date);
+    return DONE;
+  }
+
+  checkIns(childId, before = '9999') {
+    return [...this.rowsOf(childId).checkIns.values()]
+      .filter(({ date }) => date < before)
+      .sort((a, b) => b.date.localeCompare(a.date))
+      .slice(0, PAGE_SIZES.checkIns);
+  }
+
+  weeklyGuide(childId) {
+    const id = `${childId}/${koreaWeek(Date.now())}`;
+    if (!this.texts.has(id)) this.refreshGuide(childId);
+    return this.readText(id);
+  }
+
+  refreshGuide(childId) {
+    const weekStart = koreaWeek(Date.now());
+    const unwritten = {
+      summary: null,
+      sections: null,
+      actions: null,
+      mainSection: null,
+      checkIns: [],
+      checkInCount: 0,
+    };
+    const fields = {
+      childId,
+      weekStart,
+      signals: [],
+      care: this.server.care,
+      canRefresh: true,
+      ...unwritten,
+    };
+    return this.startText(`${childId}/${weekStart}`, fields, (version) =>
+      guideText(this.rowsOf(childId).child.nickname, version, this.checkIns(childId).slice(0, 7)),
+    );
+  }
+
+  pastGuides(childId) {
+    return [...this.texts.values()]
+      .map(({ text }) => text)
+      .filter((text) => text.childId === childId && text.weekStart < koreaWeek(Date.now()))
+      .map(({ weekStart, summary, checkInCount }) => ({ weekStart, title: summary, checkInCount }));
+  }
+
+  pastGuide(childId, weekStart) {
+    return this.readText(`${childId}/${weekStart}`);
+  }
+
+  markAction(childId, weekStart, actionId, { mark }) {
+    this.pastGuide(childId, weekStart).actions[actionId].mark = mark;
+    return DONE;
+  }
+
+  stageGuide(childId) {
+    if (!this.texts.has(childId)) this.renewStageGuide(childId);
+    return this.readText(childId);
+  }
+
+  renewStageGuide(childId) {
+    const { nickname, schoolStage } = this.childOf(this.rowsOf(childId));
+    const fields = { childId, schoolStage, content: null, policyNote: null, generatedAt: null };
+    return this.startText(childId, fields, (version) => stageText(nickname, version));
+  }
+
+  requestInsight({ regenerate, ...pair }) {
+    const id = Object.values(pair).join('/');
+    if (this.texts.has(id) && !regenerate) return this.readText(id);
+    const { nickname } = this.rowsOf(pair.subjectAId).child;
+    const fields = { ...pair, text: null, parts: null, createdAt: now() };
+    return this.startText(id, fields, (version) => insightText(nickname, version));
+  }
+
+  insight(id) {
+    return this.readText(id);
+  }
+
+  chatMessages(childId, before = Infinity) {
+    return this.rowsOf(childId)
+      .chat.filter(({ position }) => position < before)
+      .slice(-PAGE_SIZES.chat)
+      .reverse();
+  }
+
+  addMessage(childId, role, text, fields = {}) {
+    const { chat } = this.rowsOf(childId);
+    const plain = {
+      safetyFlag: false,
+      concerns: [],
+      topic: null,
+      topicChoices: [],
+      reported: false,
+      createdAt: now(),
+    };
+    const writer = role === 'user' ? null : 'built_in';
+    chat.push({ id: randomUUID(), childId, position: chat.length, role, text, writer, ...plain, ...fields });
+  }
+
+  sendChat(childId, input) {
+    const { id = randomUUID(), text } = chatInput.parse(input);
+    const { chat } = this.rowsOf(childId);
+    refuseIf(!this.parent.consents.sensitiveData && NO_CONSENT);
+    if (!chat.some((message) => message.id === id)) {
+      const concerns = screenForConcerns(text);
+      const flag = { safetyFlag: concerns.length > 0, concerns };
+      const advice = chat.some((message) => message.text === text) ? REPLIES.again : REPLIES.first;
+      this.addMessage(childId, 'user', text, { id, ...flag });
+      this.addMessage(childId, 'assistant', flag.safetyFlag ? REPLIES.flagged : advice, flag);
+    }
+    const [question, answer] = chat.slice(chat.findIndex((message) => message.id === id));
+    return { reply: answer.text, safetyFlag: answer.safetyFlag, topic: null, messages: [answer, question] };
+  }
+
+  clearChat(childId) {
+    this.rowsOf(childId).chat = [];
+    return DONE;
+  }
+
+  reportReply(childId, messageId) {
+    this.rowsOf(childId).chat.find(({ id }) => id === messageId).reported = true;
+    return DONE;
+  }
+
+  recordPurchase() {
+    return Object.assign(this.parent, { adFree: true });
+  }
+
+  standInReceipt() {
+    return { transactionId: this.server.transactionId };
+  }
+
+  buyAtStandIn() {
+    this.server.transactionId ??= randomUUID();
+    return this.standInReceipt();
+  }
+
+  exportAccount() {
+    return this.home();
+  }
+
+  exportCheckIns() {
+    return '날짜,기분\r\n';
+  }
+
+  signOut() {
+    this.server.sessions.clear();
+    return DONE;
+  }
+
+  deleteAccount() {
+    this.server.account = null;
+    return this.signOut();
+  }
+}
