@@ -10,7 +10,8 @@ export function startExpo(args: string[], env: Record<string, string> = {}): Chi
     cwd: MOBILE_FOLDER,
     // Standard output stays free for `npm pack`, which prints the package's name there.
     stdio: args[0] === 'start' ? 'inherit' : ['ignore', process.stderr, 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    // The server reads APP_ID too, but these are not store builds.
+    env: { ...process.env, APP_ID: undefined, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
 }
 

@@ -7,6 +7,10 @@ const {
 } = process.env;
 const FRAME = '#96D2D3';
 
+if (process.env.APP_ID && !process.env.EXPO_PUBLIC_API_URL) {
+  throw new Error('A store build needs EXPO_PUBLIC_API_URL, the address of its server.');
+}
+
 // Google's callback scheme on iOS is the client id backwards.
 const iosUrlScheme = EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
 

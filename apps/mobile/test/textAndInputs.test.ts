@@ -84,7 +84,7 @@ it('draws text, inputs and keyboard room in one place each', () => {
 });
 
 // Android has no setting for this: it breaks between any two syllables that no word joiner holds together.
-(Platform.OS === 'android' ? it.failing : it)('wraps Korean between words', async () => {
+it('wraps Korean between words', async () => {
   await launchWith(HANEUL);
   const breaksInsideWords = ({ props }) =>
     Platform.OS === 'ios' ? props.lineBreakStrategyIOS !== 'hangul-word' : /[가-힣]{2}/.test(props.children);

@@ -3,6 +3,7 @@ import type { Concern } from '@sherbet/core/safety/concerns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { COLOURS } from '../styles/tokens';
 import { AppText } from './basics/AppText';
 import { Icon } from './basics/Icon';
@@ -36,9 +37,15 @@ function CallButton({ number }: { number: HelpNumber }): ReactNode {
 
 export function SafetyBanner({ concerns, text }: { concerns: readonly Concern[]; text?: string }): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(t('safety.title'));
   const numbers = helpNumbersFor(concerns);
   return (
-    <View role="alert" testID="safety-banner" className="gap-2 rounded-control bg-alert-tint p-3">
+    <View
+      role="alert"
+      aria-live="assertive"
+      testID="safety-banner"
+      className="gap-2 rounded-control bg-alert-tint p-3"
+    >
       <AppText bold size="small" colour={COLOURS.alert.text}>
         {t('safety.title')}
       </AppText>

@@ -18,7 +18,7 @@ const childOverviewSchema = childSchema.extend({
   nextReport: reportSchema.nullable(),
   /** The newest eight, newest first. */
   checkIns: z.array(checkInSchema),
-  /** This week's, once it has been made. */
+  /** This week's, once it has been made, without `sections`, which repeats `actions`. */
   guide: weeklyGuideSchema.nullable(),
 });
 export type ChildOverview = z.infer<typeof childOverviewSchema>;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { cappedSize, FONT_STYLES } from '../../styles/fonts';
 import { COLOURS, TEXT_SIZES } from '../../styles/tokens';
 
@@ -17,6 +18,10 @@ interface AppTextProps extends TextProps {
   colour?: string;
 }
 
+/** Android would break a line between any two syllables. Text that can be copied is left as typed. */
+const keptWhole = (text: string): string =>
+  Platform.OS === 'android' ? text.replace(/([가-힣])(?=[가-힣])/g, '$1\u2060') : text;
+
 /** All text goes through here, so that Korean wraps between words and scales with the system's setting. */
 export function AppText({
   size = 'body',
@@ -24,6 +29,7 @@ export function AppText({
   colour = COLOURS.ink,
   className = '',
   style,
+  children,
   ...rest
 }: AppTextProps): ReactNode {
   const cap = rest.maxFontSizeMultiplier ? cappedSize(TEXT_SIZES[size], rest.maxFontSizeMultiplier) : null;
@@ -34,7 +40,9 @@ export function AppText({
       lineBreakStrategyIOS="hangul-word"
       textBreakStrategy="highQuality"
       {...rest}
-    />
+    >
+      {typeof children === 'string' && !rest.selectable ? keptWhole(children) : children}
+    </Text>
   );
 }
 
@@ -48,9 +56,12 @@ export const Eyebrow = (props: AppTextProps): ReactNode => (
   <AppText size="caption" bold colour={COLOURS.mint.text} {...props} />
 );
 
-export const ErrorText = ({ children }: { children?: string | null }): ReactNode =>
-  children ? (
-    <AppText role="alert" size="small" colour={COLOURS.alert.text}>
+export function ErrorText({ children }: { children?: string | null }): ReactNode {
+  useAnnouncement(children);
+  if (!children) return null;
+  return (
+    <AppText role="alert" aria-live="assertive" size="small" colour={COLOURS.alert.text}>
       {children}
     </AppText>
-  ) : null;
+  );
+}

@@ -42,30 +42,29 @@ export function Sheet({
   );
 }
 
-interface ConfirmSheetProps {
-  title: string;
+interface ConfirmationProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** If it fails, the sheet stays and shows why. */
+  /** If it fails, the question stays and shows why. */
   onConfirm(): Promise<unknown> | void;
   onClose(): void;
 }
 
-export function ConfirmSheet({
-  title,
+/** For a sheet that is already open: iOS cannot present one modal while it dismisses another. */
+export function Confirmation({
   message,
   confirmLabel,
   cancelLabel,
   isDestructive,
   onConfirm,
   onClose,
-}: ConfirmSheetProps): ReactNode {
+}: ConfirmationProps): ReactNode {
   const { t } = useTranslation();
   const confirming = useTask(async () => onConfirm());
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <AppText>{message}</AppText>
       <ErrorText>{confirming.error}</ErrorText>
       <Button
@@ -75,6 +74,14 @@ export function ConfirmSheet({
         onPress={confirming.run}
       />
       <Button look="soft" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+    </>
+  );
+}
+
+export function ConfirmSheet({ title, ...confirmation }: ConfirmationProps & { title: string }): ReactNode {
+  return (
+    <Sheet title={title} onClose={confirmation.onClose}>
+      <Confirmation {...confirmation} />
     </Sheet>
   );
 }

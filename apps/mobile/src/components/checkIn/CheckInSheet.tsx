@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { Inset } from '../basics/Card';
-import { ConfirmSheet, Sheet } from '../basics/Sheet';
+import { Confirmation, Sheet } from '../basics/Sheet';
 import { OtherNotes } from './OtherNotes';
 
 /** One stored day, with edit while it is recent and delete always. */
@@ -25,14 +25,15 @@ export function CheckInSheet({ checkIn, onClose }: { checkIn: CheckIn; onClose()
 
   if (isDeleting) {
     return (
-      <ConfirmSheet
-        isDestructive
-        title={t('history.deleteTitle')}
-        message={t('history.deleteText', { date: formatDayWithWeekday(date) })}
-        confirmLabel={t('common.delete')}
-        onConfirm={() => changes.remove(checkIn).then(onClose)}
-        onClose={onClose}
-      />
+      <Sheet title={t('history.deleteTitle')} onClose={onClose}>
+        <Confirmation
+          isDestructive
+          message={t('history.deleteText', { date: formatDayWithWeekday(date) })}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => changes.remove(checkIn).then(onClose)}
+          onClose={onClose}
+        />
+      </Sheet>
     );
   }
   return (

@@ -23,6 +23,8 @@ export function MessageList({
   const canSend = useIsOnline() && !sending.isBusy;
   const list = useRef<FlashListRef<ChatMessage>>(null);
   const [reportedId, setReportedId] = useState<string | null>(null);
+  // It changes when the keyboard or the safety banner takes room.
+  const [height, setHeight] = useState(0);
   const newest = messages.at(-1);
   const draw = useCallback(
     ({ item }: { item: ChatMessage }) => <StoredMessage message={item} onReport={setReportedId} />,
@@ -34,7 +36,7 @@ export function MessageList({
     if (unsent.length > 0 || !newest) list.current?.scrollToEnd({ animated: false });
     else void list.current?.scrollToIndex({ index: messages.length - 1, animated: false });
   });
-  useEffect(() => showNewest(), [newest?.id, sendingId]);
+  useEffect(() => showNewest(), [newest?.id, sendingId, height]);
 
   const footer = (
     <View className="gap-1 px-4 pb-3">
@@ -63,7 +65,7 @@ export function MessageList({
   );
 
   return (
-    <>
+    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <FlashList
         ref={list}
         data={messages}
@@ -85,6 +87,6 @@ export function MessageList({
           onClose={() => setReportedId(null)}
         />
       )}
-    </>
+    </View>
   );
 }

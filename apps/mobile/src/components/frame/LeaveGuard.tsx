@@ -4,13 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ConfirmSheet } from '../basics/Sheet';
 
-/** Asks before unsaved typing is lost by going back. A screen that has saved leaves by another action. */
+/** Going back, or a reminder's jump to the tabs. A screen that has saved leaves by another action. */
+const isTurningAway = ({ type, payload }: NavigationAction): boolean =>
+  type === 'GO_BACK' ||
+  type === 'POP' ||
+  (type === 'POP_TO' && payload !== undefined && 'name' in payload && payload.name === 'Tabs');
+
+/** Asks before unsaved typing is lost. */
 export function LeaveGuard({ isDirty }: { isDirty: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty, ({ data: { action } }) =>
-    ['GO_BACK', 'POP'].includes(action.type) ? setHeld(action) : navigation.dispatch(action),
+    isTurningAway(action) ? setHeld(action) : navigation.dispatch(action),
   );
   if (!held) return null;
   return (

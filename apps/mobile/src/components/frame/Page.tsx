@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInputInView } from '../../hooks/useInputInView';
 import { COLOURS } from '../../styles/tokens';
 
 /** The one wrapper that keeps inputs above the keyboard. Android 15 no longer resizes the window for it. */
@@ -25,6 +26,7 @@ export interface PageProps extends PropsWithChildren {
 
 export function Page({ header, top, footer, onRefresh, isTab, children }: PageProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { scroller, content } = useInputInView();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refresh = (): void => {
     setIsRefreshing(true);
@@ -34,6 +36,7 @@ export function Page({ header, top, footer, onRefresh, isTab, children }: PagePr
     <KeyboardRoom>
       {header}
       <ScrollView
+        ref={scroller}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={
@@ -43,7 +46,9 @@ export function Page({ header, top, footer, onRefresh, isTab, children }: PagePr
         }
       >
         {top}
-        <View className="gap-3 px-5 pb-6 pt-4">{children}</View>
+        <View ref={content} collapsable={false} className="gap-3 px-5 pb-6 pt-4">
+          {children}
+        </View>
       </ScrollView>
       {footer && <View className="gap-2 border-t border-mist px-5 py-3">{footer}</View>}
       {!isTab && <View style={{ height: bottom }} />}

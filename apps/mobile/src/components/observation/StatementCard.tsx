@@ -1,6 +1,7 @@
 import { ANSWER_LABELS, type FormItem } from '@sherbet/core/forms';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COLOURS } from '../../styles/tokens';
 import { AppText, Heading, SoftText } from '../basics/AppText';
 import { Card } from '../basics/Card';
@@ -22,6 +23,7 @@ export function StatementCard({
   isLocked,
   onAnswer,
 }: StatementCardProps): ReactNode {
+  useAnnouncement(item.text);
   return (
     <>
       <Card>

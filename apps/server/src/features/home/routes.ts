@@ -62,7 +62,7 @@ export const homeRoutes: Routes = async (app, { services }) => {
             ? presentReport({ ...newest, content: null }, child, now)
             : null,
         checkIns: child.checkIns.map((row) => presentCheckIn(row, cipher)),
-        guide: guide ? presentGuide(guide, child, child.checkIns, now) : null,
+        guide: guide ? { ...presentGuide(guide, child, child.checkIns, now), sections: null } : null,
       };
     });
     return {
