@@ -5,8 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ErrorText } from '../components/basics/AppText';
-import { Button } from '../components/basics/Button';
+import { Button, TaskButton } from '../components/basics/Button';
 import { Card } from '../components/basics/Card';
 import { ConfirmSheet } from '../components/basics/Sheet';
 import { OfflineNotice } from '../components/basics/States';
@@ -40,12 +39,7 @@ export function ChildFormScreen({ navigation, route: { params } }: ScreenProps<'
     navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'ChildCheck', params: { childId } }] });
   });
 
-  const footer = (
-    <>
-      <ErrorText>{saving.error}</ErrorText>
-      <Button label={t('common.save')} isBusy={saving.isBusy} onPress={saving.run} />
-    </>
-  );
+  const footer = <TaskButton task={saving} label={t('common.save')} />;
   return (
     <StackPage
       title={t(params?.childId ? 'child.editTitle' : 'child.addTitle')}

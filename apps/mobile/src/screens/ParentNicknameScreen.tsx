@@ -4,8 +4,7 @@ import { TEXT_LIMITS } from '@sherbet/core/text';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ErrorText } from '../components/basics/AppText';
-import { Button } from '../components/basics/Button';
+import { TaskButton } from '../components/basics/Button';
 import { FormText } from '../components/basics/Fields';
 import { LeaveGuard } from '../components/frame/LeaveGuard';
 import { StackPage } from '../components/frame/StackPage';
@@ -33,8 +32,7 @@ export function ParentNicknameScreen({ navigation }: ScreenProps<'ParentNickname
         label={t('parent.nickname')}
         limit={TEXT_LIMITS.nickname}
       />
-      <ErrorText>{saving.error}</ErrorText>
-      <Button label={t('common.save')} isBusy={saving.isBusy} onPress={saving.run} />
+      <TaskButton task={saving} label={t('common.save')} />
       <LeaveGuard isDirty={form.formState.isDirty} />
     </StackPage>
   );

@@ -6,8 +6,7 @@ import { t } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { ErrorText } from '../components/basics/AppText';
-import { Button } from '../components/basics/Button';
+import { Button, TaskButton } from '../components/basics/Button';
 import { Card } from '../components/basics/Card';
 import { Field, FormText } from '../components/basics/Fields';
 import { CheckRow } from '../components/basics/Rows';
@@ -43,12 +42,7 @@ export function ParentSetupScreen({ navigation }: ScreenProps<'ParentSetup'>): R
     navigation.reset({ routes: wantsSelfCheck ? [...next, { name: 'SelfCheck' }] : [...next] });
   });
 
-  const footer = (
-    <>
-      <ErrorText>{saving.error}</ErrorText>
-      <Button label={t('common.next')} isBusy={saving.isBusy} onPress={saving.run} />
-    </>
-  );
+  const footer = <TaskButton task={saving} label={t('common.next')} />;
   return (
     <StackPage title={t('parent.setupTitle')} lead={t('parent.setupLead')} footer={footer}>
       <Card>

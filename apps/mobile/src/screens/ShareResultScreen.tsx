@@ -1,8 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { ErrorText, SoftText } from '../components/basics/AppText';
-import { Button } from '../components/basics/Button';
+import { SoftText } from '../components/basics/AppText';
+import { TaskButton } from '../components/basics/Button';
 import { SwitchRow } from '../components/basics/Rows';
 import { type ChildProps, RoutedChild } from '../components/frame/childScreens';
 import { StackPage } from '../components/frame/StackPage';
@@ -21,12 +21,7 @@ function ShareResult({ child }: ChildProps): ReactNode {
     const content = await captureRef(card, { format: 'png', result: 'base64' });
     await sharing.share({ name: 'sherbet.png', mimeType: 'image/png', content });
   });
-  const footer = (
-    <>
-      <ErrorText>{sending.error}</ErrorText>
-      <Button icon="share-outline" label={t('share.send')} isBusy={sending.isBusy} onPress={sending.run} />
-    </>
-  );
+  const footer = <TaskButton task={sending} icon="share-outline" label={t('share.send')} />;
   return (
     <StackPage title={t('share.title')} footer={footer}>
       {child.latestSet && (

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import type { Task } from '../../hooks/useTask';
 import { COLOURS } from '../../styles/tokens';
-import { AppText } from './AppText';
+import { AppText, ErrorText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 
@@ -47,6 +48,19 @@ export function Button({
         {label}
       </AppText>
     </Tap>
+  );
+}
+
+/** A button that runs a task, under the reason why it last failed. */
+export function TaskButton({
+  task,
+  ...button
+}: Omit<ButtonProps, 'onPress' | 'isBusy'> & { task: Task }): ReactNode {
+  return (
+    <>
+      <ErrorText>{task.error}</ErrorText>
+      <Button {...button} isBusy={task.isBusy} onPress={task.run} />
+    </>
   );
 }
 

@@ -4,8 +4,8 @@ import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTask } from '../../hooks/useTask';
 import { COLUMN_WIDTH } from '../../styles/tokens';
-import { AppText, ErrorText, Heading } from './AppText';
-import { Button, IconButton } from './Button';
+import { AppText, Heading } from './AppText';
+import { Button, IconButton, TaskButton } from './Button';
 
 /** Every dialog is this bottom sheet. It is open for as long as it is mounted. */
 export function Sheet({
@@ -66,13 +66,7 @@ export function Confirmation({
   return (
     <>
       <AppText>{message}</AppText>
-      <ErrorText>{confirming.error}</ErrorText>
-      <Button
-        look={isDestructive ? 'danger' : 'main'}
-        label={confirmLabel}
-        isBusy={confirming.isBusy}
-        onPress={confirming.run}
-      />
+      <TaskButton task={confirming} look={isDestructive ? 'danger' : 'main'} label={confirmLabel} />
       <Button look="soft" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
     </>
   );

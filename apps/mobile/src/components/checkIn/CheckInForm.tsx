@@ -11,8 +11,8 @@ import { View } from 'react-native';
 import { useCheckInChanges } from '../../hooks/useCheckInChanges';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useToday } from '../../hooks/useToday';
-import { ErrorText, Heading, SoftText } from '../basics/AppText';
-import { Button, IconButton } from '../basics/Button';
+import { Heading, SoftText } from '../basics/AppText';
+import { IconButton, TaskButton } from '../basics/Button';
 import { Card } from '../basics/Card';
 import { FormText } from '../basics/Fields';
 import type { ChildProps } from '../frame/childScreens';
@@ -65,12 +65,7 @@ export function CheckInForm({ child, firstDate, onSaved }: CheckInFormProps): Re
   };
   const nearDay = { [today]: t('checkIn.today'), [addDays(today, -1)]: t('checkIn.yesterday') }[date];
 
-  const footer = (
-    <>
-      <ErrorText>{saving.error}</ErrorText>
-      <Button label={t('common.save')} isBusy={saving.isBusy} onPress={saving.run} />
-    </>
-  );
+  const footer = <TaskButton task={saving} label={t('common.save')} />;
   return (
     <StackPage title={t('checkIn.title', { child: child.nickname })} footer={footer}>
       <View className="flex-row items-center gap-2">

@@ -7,7 +7,7 @@ import type { AnswerSheet } from '../../hooks/useAnswerSheet';
 import { useTask } from '../../hooks/useTask';
 import { messageOf } from '../../services/failure';
 import { AppText, ErrorText } from '../basics/AppText';
-import { Button } from '../basics/Button';
+import { Button, TaskButton } from '../basics/Button';
 import { Card } from '../basics/Card';
 import { EmptyState } from '../basics/States';
 import { StackPage } from '../frame/StackPage';
@@ -101,17 +101,7 @@ export function ObservationFlow({
     );
   }
   if (!item) {
-    const footer = (
-      <>
-        <ErrorText>{submitting.error}</ErrorText>
-        <Button
-          label={t('check.submit')}
-          disabled={isLocked}
-          isBusy={submitting.isBusy}
-          onPress={submitting.run}
-        />
-      </>
-    );
+    const footer = <TaskButton task={submitting} label={t('check.submit')} disabled={isLocked} />;
     return (
       <StackPage key="review" title={title} footer={footer}>
         <AnswerReview items={items} answers={answers} onEdit={(chosen) => isLocked || setPlace(chosen)} />
