@@ -11,7 +11,8 @@ export default {
   content: ['./App.tsx', './src/**/*.tsx'],
   presets: [nativewind],
   theme: {
-    colors: COLOURS,
+    // Tailwind's reset colours placeholders with gray 400.
+    colors: { ...COLOURS, gray: { 400: COLOURS.soft } },
     // Space is fixed and only text is in rem, so a larger font setting acts on the web as on a phone.
     spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
     borderRadius: mapValues(RADII, (radius) => `${radius}px`),
