@@ -46,7 +46,7 @@ export function SafetyBanner({ concerns, text }: { concerns: readonly Concern[];
       testID="safety-banner"
       className="gap-2 rounded-control bg-alert-tint p-3"
     >
-      <AppText bold size="small" colour={COLOURS.alert.text}>
+      <AppText bold size="small" maxFontSizeMultiplier={1.3} colour={COLOURS.alert.text}>
         {t('safety.title')}
       </AppText>
       {text && <AppText size="small">{text}</AppText>}

@@ -12,8 +12,6 @@ import { useChildAnswerSheet } from '../hooks/useAnswerSheet';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useToday } from '../hooks/useToday';
 
-type ResetState = Parameters<ReturnType<typeof useAppNavigation>['reset']>[0];
-
 function StatementsOf({ child, form }: ChildProps & { form: ObservedBand }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -23,15 +21,7 @@ function StatementsOf({ child, form }: ChildProps & { form: ObservedBand }): Rea
       title={t('check.childTitle', { child: child.nickname })}
       introTitle={t('check.childIntro', { child: child.nickname })}
       sheet={sheet}
-      onSubmitted={() =>
-        // In one step, or the screens underneath would be drawn on the way.
-        navigation.reset({
-          routes: [
-            ...navigation.getState().routes.slice(0, 1),
-            { name: 'Report', params: { childId: child.id } },
-          ],
-        } as ResetState)
-      }
+      onSubmitted={() => navigation.popTo('Report', { childId: child.id })}
       onPause={() => {
         sheet.pause();
         navigation.goBack();

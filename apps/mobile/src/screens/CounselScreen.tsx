@@ -56,7 +56,7 @@ function Counsel({ child }: ChildProps): ReactNode {
         )}
       </View>
       <ThreadBanner childId={child.id} thread={thread} />
-      <View className="flex-1 bg-mist">
+      <View className="min-h-24 flex-1 bg-mist">
         {isEmpty ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { answerLabel, type FormItem } from '@sherbet/core/forms';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading, SoftText } from '../basics/AppText';
 import { Card, Notice } from '../basics/Card';
@@ -11,7 +11,11 @@ interface AnswerReviewProps {
   onEdit(place: number): void;
 }
 
-export function AnswerReview({ items, answers, onEdit }: AnswerReviewProps): ReactNode {
+export const AnswerReview = memo(function AnswerReview({
+  items,
+  answers,
+  onEdit,
+}: AnswerReviewProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -31,4 +35,4 @@ export function AnswerReview({ items, answers, onEdit }: AnswerReviewProps): Rea
       </Card>
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { itemsOf } from '@sherbet/core/forms';
 import { selectionAsync } from 'expo-haptics';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AnswerSheet } from '../../hooks/useAnswerSheet';
@@ -83,6 +83,7 @@ export function ObservationFlow({
     setProblem(await sheet.answer(slot, value, advance).then(() => null, messageOf));
     isStoring.current = false;
   };
+  const edit = useCallback((chosen: number) => isLocked || setPlace(chosen), [isLocked]);
   const submitting = useTask(() => sheet.submit().then(onSubmitted));
 
   if (place === INTRO) {
@@ -104,7 +105,7 @@ export function ObservationFlow({
     const footer = <TaskButton task={submitting} label={t('check.submit')} disabled={isLocked} />;
     return (
       <StackPage key="review" title={title} footer={footer}>
-        <AnswerReview items={items} answers={answers} onEdit={(chosen) => isLocked || setPlace(chosen)} />
+        <AnswerReview items={items} answers={answers} onEdit={edit} />
       </StackPage>
     );
   }
