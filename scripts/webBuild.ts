@@ -1,20 +1,22 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { dirname, join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { runExpo } from './expo';
 
-const FONT_PACKAGE = dirname(createRequire(import.meta.url).resolve('pretendard/package.json'));
-/** public/index.html links to this path. */
-const FONT_FOLDER = 'fonts/pretendard-1.3.9';
+const { resolve: locate } = createRequire(import.meta.url);
+/** public/index.html names these paths, which change with each package's version. */
+const FONTS = {
+  'pretendard-1.3.9': ['Regular', 'Bold'].flatMap((weight) => [
+    `pretendard/dist/web/static/woff2-subset/Pretendard-${weight}.subset.woff2`,
+    `pretendard/dist/web/static/woff2/Pretendard-${weight}.woff2`,
+  ]),
+  'vector-icons-15.1.1': ['@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'],
+};
 
-/** The font comes in slices, so a page fetches only the syllables that it shows. */
-function copyFont(output: string): void {
-  for (const name of ['pretendardvariable-dynamic-subset.css', 'woff2-dynamic-subset']) {
-    cpSync(join(FONT_PACKAGE, 'dist/web/variable', name), join(output, FONT_FOLDER, name), {
-      recursive: true,
-    });
-  }
+function copyFonts(output: string): void {
+  for (const [folder, files] of Object.entries(FONTS))
+    for (const file of files) cpSync(locate(file), join(output, 'fonts', folder, basename(file)));
 }
 
 function compress(output: string): void {
@@ -27,6 +29,6 @@ function compress(output: string): void {
 
 export async function buildWeb(output: string, env: Record<string, string> = {}): Promise<void> {
   await runExpo(['export', '--platform', 'web', '--output-dir', resolve(output)], env);
-  copyFont(output);
+  copyFonts(output);
   compress(output);
 }

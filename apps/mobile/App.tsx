@@ -4,7 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ScreenBoundary } from './src/components/ScreenBoundary';
 import { DeviceProvider } from './src/contexts/DeviceContext';
 import { ParentSessionProvider } from './src/contexts/ParentSessionContext';
-import './src/locales/setUp';
+import { KoreanProvider } from './src/locales/KoreanContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { type Device, thisDevice } from './src/services/device';
 import { useBundledFonts } from './src/styles/fonts';
@@ -12,13 +12,15 @@ import { useBundledFonts } from './src/styles/fonts';
 export default function App({ device = thisDevice }: { device?: Device }): ReactNode {
   const hasFonts = useBundledFonts();
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar style="dark" />
-      <ScreenBoundary>
-        <DeviceProvider value={device}>
-          <ParentSessionProvider>{hasFonts && <RootNavigator />}</ParentSessionProvider>
-        </DeviceProvider>
-      </ScreenBoundary>
-    </SafeAreaProvider>
+    <DeviceProvider value={device}>
+      <ParentSessionProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="dark" />
+          <KoreanProvider>
+            <ScreenBoundary>{hasFonts && <RootNavigator />}</ScreenBoundary>
+          </KoreanProvider>
+        </SafeAreaProvider>
+      </ParentSessionProvider>
+    </DeviceProvider>
   );
 }

@@ -4,8 +4,46 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
-    <link rel="stylesheet" href="/fonts/pretendard-1.3.9/pretendardvariable-dynamic-subset.css" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="/fonts/pretendard-1.3.9/Pretendard-Regular.subset.woff2"
+    />
+    <link rel="preload" as="font" crossorigin href="/fonts/pretendard-1.3.9/Pretendard-Bold.subset.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/vector-icons-15.1.1/Ionicons.ttf" />
     <style>
+      /* The common syllables come first. The whole font is fetched only for a rare one, as in a nickname. */
+      @font-face {
+        font-family: 'Pretendard Common';
+        font-weight: 400;
+        font-display: swap;
+        src: url(/fonts/pretendard-1.3.9/Pretendard-Regular.subset.woff2);
+      }
+      @font-face {
+        font-family: 'Pretendard Common';
+        font-weight: 700;
+        font-display: swap;
+        src: url(/fonts/pretendard-1.3.9/Pretendard-Bold.subset.woff2);
+      }
+      @font-face {
+        font-family: 'Pretendard Whole';
+        font-weight: 400;
+        font-display: swap;
+        src: url(/fonts/pretendard-1.3.9/Pretendard-Regular.woff2);
+        unicode-range: U+1100-11FF, U+3130-318F, U+AC00-D7A3;
+      }
+      @font-face {
+        font-family: 'Pretendard Whole';
+        font-weight: 700;
+        font-display: swap;
+        src: url(/fonts/pretendard-1.3.9/Pretendard-Bold.woff2);
+        unicode-range: U+1100-11FF, U+3130-318F, U+AC00-D7A3;
+      }
+      @font-face {
+        font-family: ionicons;
+        src: url(/fonts/vector-icons-15.1.1/Ionicons.ttf);
+      }
       html,
       body {
         height: 100%;

@@ -96,7 +96,11 @@ describe('fonts', () => {
     phone.fonts = [false, null];
     await launchWith(HANEUL);
     expect(shownText()).toEqual([]);
-    expect(Object.keys(useFonts.mock.lastCall[0])).toEqual(['Pretendard-Regular', 'Pretendard-Bold']);
+    expect(Object.keys(useFonts.mock.lastCall[0])).toEqual([
+      'Pretendard-Regular',
+      'Pretendard-Bold',
+      'ionicons',
+    ]);
   });
 
   it('do not hold the app back when they fail to load', async () => {

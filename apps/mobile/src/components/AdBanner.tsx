@@ -1,18 +1,18 @@
 import { weekdayOf } from '@sherbet/core/calendar';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { useFamily } from '../contexts/FamilyContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useBilling } from '../hooks/useBilling';
 import { useToday } from '../hooks/useToday';
+import { useKorean } from '../locales/KoreanContext';
 import { COLOURS } from '../styles/tokens';
 import { Pill } from './basics/Card';
 import { LinkRow } from './basics/Rows';
 
 /** From the operator's list by the day of the week, never by anything about a child. */
-export function AdBanner(): ReactNode {
-  const { t } = useTranslation();
+export const AdBanner = memo(function AdBanner(): ReactNode {
+  const t = useKorean();
   const { parent, service } = useFamily();
   const [navigation, today, billing] = [useAppNavigation(), useToday(), useBilling()];
   const listed = service.banners[weekdayOf(today) % service.banners.length];
@@ -31,4 +31,4 @@ export function AdBanner(): ReactNode {
       />
     </View>
   );
-}
+});

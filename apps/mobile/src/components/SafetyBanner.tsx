@@ -1,9 +1,9 @@
 import { HELP_LINES, type HelpNumber, helpNumbersFor } from '@sherbet/core/helpLines';
 import type { Concern } from '@sherbet/core/safety/concerns';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useKorean } from '../locales/KoreanContext';
 import { COLOURS } from '../styles/tokens';
 import { AppText } from './basics/AppText';
 import { Icon } from './basics/Icon';
@@ -36,7 +36,7 @@ function CallButton({ number }: { number: HelpNumber }): ReactNode {
 }
 
 export function SafetyBanner({ concerns, text }: { concerns: readonly Concern[]; text?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   useAnnouncement(t('safety.title'));
   const numbers = helpNumbersFor(concerns);
   return (

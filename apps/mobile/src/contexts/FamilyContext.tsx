@@ -1,6 +1,7 @@
 import type { ChildOverview, Home } from '@sherbet/core/api/home';
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { type Effect, onHome } from '../services/effects';
+import type { OutboxEntry } from '../services/outbox';
 import { expectedEffect } from '../services/queuedWrites';
 import { useOutbox, useParentStore, usePreference } from './ParentStoreContext';
 import { requiredContext } from './requiredContext';
@@ -9,6 +10,8 @@ import { requiredContext } from './requiredContext';
 export interface Family extends Home {
   /** What the waiting writes will do, in order, to lay over other cached replies. */
   waiting: Effect[];
+  /** Writes that the server turned down. */
+  refused: OutboxEntry[];
   selectedChild: ChildOverview | null;
   selectChild(childId: string): void;
 }
@@ -27,6 +30,7 @@ export function FamilyProvider({ home, children }: PropsWithChildren<{ home: Hom
     return {
       ...shown,
       waiting,
+      refused: entries.filter(({ refusal }) => refusal),
       selectedChild: shown.children.find(({ id }) => id === selectedId) ?? shown.children[0] ?? null,
       selectChild: (selectedChildId) => preferences.remember({ selectedChildId }),
     };

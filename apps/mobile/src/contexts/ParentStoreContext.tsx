@@ -1,5 +1,11 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useSyncExternalStore,
+} from 'react';
 import type { OutboxEntry } from '../services/outbox';
 import type { ParentStore } from '../services/parentStore';
 import type { Preferences } from '../services/preferences';
@@ -8,20 +14,25 @@ import { requiredContext } from './requiredContext';
 const [StoreProvider, useParentStore] = requiredContext<ParentStore>('parent store');
 export { useParentStore };
 
-export function ParentStoreProvider({
-  store,
-  children,
-}: PropsWithChildren<{ store: ParentStore }>): ReactNode {
+function Syncing({ store }: { store: ParentStore }): null {
   useEffect(() => {
     void store.resume();
     const replayIf = (isBack: boolean): void => void (isBack && store.outbox.replay());
     const stops = [onlineManager.subscribe(replayIf), focusManager.subscribe(replayIf)];
     return () => stops.forEach((stop) => stop());
   }, [store]);
+  return null;
+}
 
+export function ParentStoreProvider({
+  store,
+  children,
+}: PropsWithChildren<{ store: ParentStore }>): ReactNode {
+  const isFirstScreenUp = useDeferredValue(true, false);
   return (
     <StoreProvider value={store}>
       <QueryClientProvider client={store.queries}>{children}</QueryClientProvider>
+      {isFirstScreenUp && <Syncing store={store} />}
     </StoreProvider>
   );
 }

@@ -16,5 +16,6 @@ export function useCachedHome(): UseQueryResult<Home> {
     fetchedOn.current = today;
   }, [today, store]);
 
-  return useQuery({ queryKey: HOME_KEY, queryFn: store.fetchHome });
+  // A cached Home is refreshed when the store resumes, after the first screen is up.
+  return useQuery({ queryKey: HOME_KEY, queryFn: store.fetchHome, refetchOnMount: false });
 }

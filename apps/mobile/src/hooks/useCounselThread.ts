@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ChatMessage } from '@sherbet/core/api/chat';
 import type { Topic } from '@sherbet/core/topics';
 import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
@@ -33,6 +34,8 @@ export function useCounselThread(childId: string): CounselThread {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => api.chatMessages(childId, pageParam ?? undefined),
+    // Out of sight, the thread is neither fetched again nor redrawn.
+    subscribed: useIsFocused(),
     initialPageParam: null as number | null,
     getNextPageParam: (page) => (page.length < PAGE_SIZES.chat ? null : page.at(-1)?.position),
   });
@@ -71,15 +74,18 @@ export function useCounselThread(childId: string): CounselThread {
   });
 
   // A message whose reply was lost on the way turns up in the thread by itself, and need not be kept.
-  const isInThread = ({ id }: UnsentMessage): boolean => messages.some((message) => message.id === id);
+  const unsent = useMemo(
+    () => kept.filter(({ id }) => !messages.some((message) => message.id === id)),
+    [kept, messages],
+  );
   useEffect(() => {
-    if (kept.some(isInThread)) changeUnsent((unsent) => unsent.filter((message) => !isInThread(message)));
+    for (const message of kept) if (!unsent.includes(message)) withdraw(message.id);
   });
 
   return {
     messages,
     query,
-    unsent: kept.filter((message) => !isInThread(message)),
+    unsent,
     sendingId,
     sending: { ...sending, isBusy: sending.isBusy || sendingId !== null },
     ask: (text, topic) => sending.run({ id: randomUUID(), text, topic }),

@@ -1,8 +1,9 @@
-import { useOutbox } from '../contexts/ParentStoreContext';
-import { childOf, isDraft } from '../services/queuedWrites';
+import { useFamily } from '../contexts/FamilyContext';
 
 /** Whether the server has yet to hear something that a text about these children would rest on. */
 export const useIsWaiting = (...childIds: (string | null)[]): boolean =>
-  useOutbox((entries) =>
-    entries.some(({ write, refusal }) => !refusal && !isDraft(write) && childIds.includes(childOf(write))),
+  useFamily().waiting.some(
+    (effect) =>
+      !(effect.kind === 'set' && effect.set.status === 'draft') &&
+      childIds.includes(effect.kind === 'parent' ? null : effect.childId),
   );

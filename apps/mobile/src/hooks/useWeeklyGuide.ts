@@ -65,7 +65,7 @@ export function usePastGuides(childId: string): UseInfiniteQueryResult<InfiniteD
   });
 }
 
-export function useActionMark({ childId, weekStart }: WeeklyGuide, actionId: string): Task<[ActionMark]> {
+export function useActionMark(childId: string, weekStart: Day, actionId: string): Task<[ActionMark]> {
   const { outbox, now } = useParentStore();
   return useTask((mark: ActionMark) =>
     outbox.add({ kind: 'mark', childId, weekStart, actionId, input: { mark, editedAt: editStamp(now()) } }),

@@ -1,6 +1,7 @@
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo, type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 import { type Family, useFamily } from '../contexts/FamilyContext';
 import { useParentStore } from '../contexts/ParentStoreContext';
 import type { StackRoutes } from '../hooks/useAppNavigation';
@@ -23,10 +24,16 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShareResultScreen } from '../screens/ShareResultScreen';
 import { COLOURS } from '../styles/tokens';
 import { FourTabs } from './FourTabs';
-import { Scene } from './Scene';
+import { Curtain, Scene } from './Scene';
 
 const Stack = createStackNavigator<StackRoutes>();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLOURS.white } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  // On the web a detached screen has no height, and a list on it would draw every row to fill that.
+  ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
+};
 
 /** A new parent starts at setup, and a returning one at any check left unfinished. */
 function launchState(
@@ -50,11 +57,11 @@ const Screens = memo(function Screens({ initialState }: { initialState: InitialS
   return (
     <NavigationContainer initialState={initialState} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={({ children, navigation, route }) =>
           // The tabs have scenes of their own, and keep the reminders current from behind other screens.
           route.name === 'Tabs' ? (
-            children
+            <Curtain>{children}</Curtain>
           ) : (
             <Scene onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</Scene>
           )

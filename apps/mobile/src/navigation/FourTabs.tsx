@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Soon } from '../components/basics/Soon';
 import { TabBar } from '../components/frame/TabBar';
 import type { TabRoutes } from '../hooks/useAppNavigation';
 import { useReminderSchedule, useReminderTaps } from '../hooks/useReminders';
@@ -8,12 +9,14 @@ import { GuideScreen } from '../screens/GuideScreen';
 import { RelationsScreen } from '../screens/RelationsScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { Scene } from './Scene';
+import { useWarmUp } from './useWarmUp';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-function Reminders(): null {
+function BackgroundWork(): null {
   useReminderSchedule();
   useReminderTaps();
+  useWarmUp();
   return null;
 }
 
@@ -30,7 +33,9 @@ export function FourTabs(): ReactNode {
         <Tabs.Screen name="Relations" getComponent={() => RelationsScreen} />
         <Tabs.Screen name="Counsel" getComponent={() => CounselScreen} />
       </Tabs.Navigator>
-      <Reminders />
+      <Soon>
+        <BackgroundWork />
+      </Soon>
     </>
   );
 }

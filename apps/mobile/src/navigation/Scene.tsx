@@ -4,14 +4,20 @@ import { View } from 'react-native';
 import { ScreenBoundary } from '../components/ScreenBoundary';
 import { HeldFamily } from '../contexts/FamilyContext';
 
-/** What stands around every screen. On the web, one behind the front screen would still take keyboard focus. */
-export function Scene({ onBack, children }: PropsWithChildren<{ onBack?: () => void }>): ReactNode {
-  const isInFront = useIsFocused();
+/** On the web, hides a screen that is behind another, from the keyboard too, and keeps its layout for the return. */
+export function Curtain({ children }: PropsWithChildren): ReactNode {
   return (
-    <View className={isInFront ? 'flex-1' : 'flex-1 web:invisible'}>
-      <HeldFamily isLive={isInFront}>
+    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:[content-visibility:hidden]'}>{children}</View>
+  );
+}
+
+/** What stands around every screen. */
+export function Scene({ onBack, children }: PropsWithChildren<{ onBack?: () => void }>): ReactNode {
+  return (
+    <Curtain>
+      <HeldFamily isLive={useIsFocused()}>
         <ScreenBoundary onBack={onBack}>{children}</ScreenBoundary>
       </HeldFamily>
-    </View>
+    </Curtain>
   );
 }

@@ -1,7 +1,6 @@
 import { addDays, type Day, partsOf, toDay } from '@sherbet/core/calendar';
 import { formatDayWithWeekday } from '@sherbet/core/dayText';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading, SoftText } from '../components/basics/AppText';
 import { Card } from '../components/basics/Card';
 import { LinkRow } from '../components/basics/Rows';
@@ -15,10 +14,11 @@ import { StackPage } from '../components/frame/StackPage';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCheckInHistory } from '../hooks/useCheckInHistory';
 import { useToday } from '../hooks/useToday';
+import { useKorean } from '../locales/KoreanContext';
 import { notesOf } from '../services/checkInWrites';
 
 function CheckInHistory({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [navigation, today] = [useAppNavigation(), useToday()];
   const [month, setMonth] = useState(() => toDay(partsOf(today).year, partsOf(today).month, 1));
   const [openDate, setOpenDate] = useState<Day | null>(null);

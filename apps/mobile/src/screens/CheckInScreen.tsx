@@ -3,7 +3,6 @@ import type { Day } from '@sherbet/core/calendar';
 import type { Concern } from '@sherbet/core/safety/concerns';
 import { screenForConcerns } from '@sherbet/core/safety/screen';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/basics/Button';
 import { EmptyState } from '../components/basics/States';
 import { CheckInForm } from '../components/checkIn/CheckInForm';
@@ -14,6 +13,7 @@ import { SafetyBanner } from '../components/SafetyBanner';
 import { useFamily } from '../contexts/FamilyContext';
 import { type ScreenProps, useAppNavigation } from '../hooks/useAppNavigation';
 import { useToday } from '../hooks/useToday';
+import { useKorean } from '../locales/KoreanContext';
 
 interface Saved {
   date: Day;
@@ -22,7 +22,7 @@ interface Saved {
 
 /** Offers the next child and answers a worrying note. With neither, the screen just closes. */
 function AfterSaving({ child, saved: { date, concerns } }: ChildProps & { saved: Saved }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [navigation, today] = [useAppNavigation(), useToday()];
   const { children } = useFamily();
   const [next] = useState(() =>
@@ -50,7 +50,7 @@ function AfterSaving({ child, saved: { date, concerns } }: ChildProps & { saved:
 }
 
 function DailyCheckIn({ child, date }: ChildProps & { date: Day }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { consents } = useFamily().parent;
   const [saved, setSaved] = useState<Saved | null>(null);
   if (saved) return <AfterSaving child={child} saved={saved} />;

@@ -1,6 +1,5 @@
 import { formFor, type ObservedBand } from '@sherbet/core/age';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/basics/Button';
 import { ConsentPrompt } from '../components/family/ConsentPrompt';
 import { type ChildProps, RoutedChild } from '../components/frame/childScreens';
@@ -11,9 +10,10 @@ import { useFamily } from '../contexts/FamilyContext';
 import { useChildAnswerSheet } from '../hooks/useAnswerSheet';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useToday } from '../hooks/useToday';
+import { useKorean } from '../locales/KoreanContext';
 
 function StatementsOf({ child, form }: ChildProps & { form: ObservedBand }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const sheet = useChildAnswerSheet(child, form);
   return (
@@ -34,7 +34,7 @@ function StatementsOf({ child, form }: ChildProps & { form: ObservedBand }): Rea
 const Statements = memo(StatementsOf, (before, after) => before.child.nickname === after.child.nickname);
 
 function ChildCheck({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [navigation, today] = [useAppNavigation(), useToday()];
   const hasConsent = useFamily().parent.consents.childData;
   const form = child.draft?.form ?? formFor(child.birthDate, today);

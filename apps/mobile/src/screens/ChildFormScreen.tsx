@@ -4,7 +4,6 @@ import { type ChildInput, childInput } from '@sherbet/core/api/children';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button, TaskButton } from '../components/basics/Button';
 import { Card } from '../components/basics/Card';
 import { ConfirmSheet } from '../components/basics/Sheet';
@@ -17,9 +16,10 @@ import type { ScreenProps } from '../hooks/useAppNavigation';
 import { useChildChanges } from '../hooks/useChildChanges';
 import { useFormSave } from '../hooks/useFormSave';
 import { useToday } from '../hooks/useToday';
+import { useKorean } from '../locales/KoreanContext';
 
 export function ChildFormScreen({ navigation, route: { params } }: ScreenProps<'ChildForm'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [changes, today] = [useChildChanges(), useToday()];
   const child = useFamily().children.find(({ id }) => id === params?.childId);
   // Made once, so that saving again after a lost reply adds no second child.

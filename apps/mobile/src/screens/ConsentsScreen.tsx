@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ErrorText, SoftText } from '../components/basics/AppText';
 import { Card } from '../components/basics/Card';
 import { ConsentChoices } from '../components/family/ConsentChoices';
@@ -7,9 +6,10 @@ import { StackPage } from '../components/frame/StackPage';
 import { useFamily } from '../contexts/FamilyContext';
 import { useParentChanges } from '../hooks/useParentChanges';
 import { useTask } from '../hooks/useTask';
+import { useKorean } from '../locales/KoreanContext';
 
 export function ConsentsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { consents } = useFamily().parent;
   const saving = useTask(useParentChanges().saveConsents);
   return (

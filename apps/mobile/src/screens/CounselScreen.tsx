@@ -1,7 +1,6 @@
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../components/basics/AppText';
 import { IconButton } from '../components/basics/Button';
@@ -20,10 +19,11 @@ import { TabHeader } from '../components/frame/TabHeader';
 import { type TabRoutes, useAppNavigation } from '../hooks/useAppNavigation';
 import { useCounselThread } from '../hooks/useCounselThread';
 import { useAddToTypedMessage } from '../hooks/useTypedMessage';
+import { useKorean } from '../locales/KoreanContext';
 import { COLOURS } from '../styles/tokens';
 
 function Counsel({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const [thread, addToTyped] = [useCounselThread(child.id), useAddToTypedMessage(child.id)];
   const [isClearing, setIsClearing] = useState(false);

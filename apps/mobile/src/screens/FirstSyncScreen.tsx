@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading } from '../components/basics/AppText';
 import { Button } from '../components/basics/Button';
 import { NotLoaded } from '../components/basics/States';
@@ -8,10 +7,11 @@ import { Page } from '../components/frame/Page';
 import { HeaderBar } from '../components/frame/StackPage';
 import { useParentSession } from '../contexts/ParentSessionContext';
 import { useParentStore } from '../contexts/ParentStoreContext';
+import { useKorean } from '../locales/KoreanContext';
 
 /** Shown between signing in and the first reply, when the phone has nothing cached. */
 export function FirstSyncScreen({ query }: { query: UseQueryResult }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [session, store] = [useParentSession(), useParentStore()];
   const header = (
     <HeaderBar>

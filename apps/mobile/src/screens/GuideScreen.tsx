@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '../components/basics/Choices';
 import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
 import { Page } from '../components/frame/Page';
@@ -7,11 +6,12 @@ import { TabHeader } from '../components/frame/TabHeader';
 import { StageGuideView } from '../components/guide/StageGuideView';
 import { WeeklyGuideView } from '../components/guide/WeeklyGuideView';
 import { useParentStore } from '../contexts/ParentStoreContext';
+import { useKorean } from '../locales/KoreanContext';
 
 const VIEWS = ['weekly', 'stage'] as const;
 
 function Guides({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const store = useParentStore();
   const [view, setView] = useState<(typeof VIEWS)[number]>('weekly');
   return (

@@ -1,11 +1,11 @@
 import { HELP_LINES, HELP_LINES_AS_OF, type HelpNumber } from '@sherbet/core/helpLines';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText, SoftText } from '../components/basics/AppText';
 import { Card } from '../components/basics/Card';
 import { LinkRow } from '../components/basics/Rows';
 import { StackPage } from '../components/frame/StackPage';
 import { dial } from '../components/SafetyBanner';
+import { useKorean } from '../locales/KoreanContext';
 
 const MOST_URGENT_FIRST: HelpNumber[] = [
   '112',
@@ -19,7 +19,7 @@ const MOST_URGENT_FIRST: HelpNumber[] = [
 ];
 
 export function HelpLinesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   return (
     <StackPage title={t('safety.link')}>
       <AppText>{t('safety.linesLead')}</AppText>

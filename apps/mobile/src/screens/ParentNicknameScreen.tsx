@@ -3,7 +3,6 @@ import { parentInput } from '@sherbet/core/api/account';
 import { TEXT_LIMITS } from '@sherbet/core/text';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TaskButton } from '../components/basics/Button';
 import { FormText } from '../components/basics/Fields';
 import { LeaveGuard } from '../components/frame/LeaveGuard';
@@ -12,9 +11,10 @@ import { useFamily } from '../contexts/FamilyContext';
 import type { ScreenProps } from '../hooks/useAppNavigation';
 import { useFormSave } from '../hooks/useFormSave';
 import { useParentChanges } from '../hooks/useParentChanges';
+import { useKorean } from '../locales/KoreanContext';
 
 export function ParentNicknameScreen({ navigation }: ScreenProps<'ParentNickname'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { saveNickname } = useParentChanges();
   const defaultValues = { nickname: useFamily().parent.nickname };
   const form = useForm({

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotLoaded } from '../components/basics/States';
 import { RoutedChild } from '../components/frame/childScreens';
 import { StackPage } from '../components/frame/StackPage';
@@ -7,9 +6,10 @@ import { GuideBody } from '../components/guide/GuideBody';
 import { Byline } from '../components/writing/WrittenText';
 import type { ScreenProps } from '../hooks/useAppNavigation';
 import { usePastGuide } from '../hooks/useWeeklyGuide';
+import { useKorean } from '../locales/KoreanContext';
 
 export function PastGuideScreen({ route: { params } }: ScreenProps<'PastGuide'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { guide, query } = usePastGuide(params.childId, params.weekStart);
   return (
     <RoutedChild>

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LinkRow } from '../components/basics/Rows';
@@ -9,9 +8,10 @@ import { StackHeader } from '../components/frame/StackPage';
 import { formatWeek } from '../components/guide/GuideBody';
 import type { ScreenProps } from '../hooks/useAppNavigation';
 import { usePastGuides } from '../hooks/useWeeklyGuide';
+import { useKorean } from '../locales/KoreanContext';
 
 export function PastGuidesScreen({ navigation, route: { params } }: ScreenProps<'PastGuides'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { bottom } = useSafeAreaInsets();
   const query = usePastGuides(params.childId);
   return (

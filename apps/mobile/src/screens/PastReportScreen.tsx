@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotLoaded } from '../components/basics/States';
 import { type ChildProps, RoutedChild } from '../components/frame/childScreens';
 import { StackPage } from '../components/frame/StackPage';
@@ -9,10 +8,11 @@ import { TypeCard } from '../components/report/TypeCard';
 import { Byline } from '../components/writing/WrittenText';
 import type { ScreenProps } from '../hooks/useAppNavigation';
 import { usePastReport } from '../hooks/usePastResults';
+import { useKorean } from '../locales/KoreanContext';
 
 /** An older report, with the date and hexagon of its own check. */
 function PastReport({ child, reportId }: ChildProps & { reportId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const query = usePastReport(child, reportId);
   const report = query.data;
   return (

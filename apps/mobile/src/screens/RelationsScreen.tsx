@@ -1,6 +1,5 @@
 import type { InsightKind } from '@sherbet/core/api/insights';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '../components/basics/Choices';
 import { Field } from '../components/basics/Fields';
 import { EmptyState } from '../components/basics/States';
@@ -10,12 +9,13 @@ import { TabHeader } from '../components/frame/TabHeader';
 import { ObservationPrompt } from '../components/observation/ObservationPrompt';
 import { useFamily } from '../contexts/FamilyContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useKorean } from '../locales/KoreanContext';
 
 const KINDS: InsightKind[] = ['peer', 'parent_child', 'sibling'];
 
 /** The comparison, or the first thing that it lacks with the way to supply it. */
 function Comparison({ kind }: { kind: InsightKind }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const { parent, children, selectedChild: child } = useFamily();
   const [siblingId, setSiblingId] = useState<string | null>(null);
@@ -80,7 +80,7 @@ function Comparison({ kind }: { kind: InsightKind }): ReactNode {
 }
 
 export function RelationsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [kind, setKind] = useState<InsightKind>('peer');
   return (
     <Page isTab header={<TabHeader />}>

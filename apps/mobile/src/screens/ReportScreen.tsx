@@ -1,6 +1,5 @@
 import type { SubmittedSet } from '@sherbet/core/api/observations';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AdBanner } from '../components/AdBanner';
 import { Button } from '../components/basics/Button';
 import { Card } from '../components/basics/Card';
@@ -15,9 +14,10 @@ import { formatObservedDay, TypeCard } from '../components/report/TypeCard';
 import { Byline, RegenerateButton, WrittenText } from '../components/writing/WrittenText';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useLatestReport } from '../hooks/useLatestReport';
+import { useKorean } from '../locales/KoreanContext';
 
 function ReportText({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const { report, ...progress } = useLatestReport(child);
   const childId = child.id;
@@ -73,7 +73,7 @@ function LatestResult({ child, set }: ChildProps & { set: SubmittedSet }): React
 }
 
 export function ReportScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   return (
     <RoutedChild>
       {(child) => (

@@ -1,7 +1,6 @@
 import type { PastSet } from '@sherbet/core/api/observations';
 import { sherbetOf } from '@sherbet/core/sherbet';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Scoop } from '../components/art/Scoop';
 import { Heading, SoftText } from '../components/basics/AppText';
 import { Button } from '../components/basics/Button';
@@ -16,6 +15,7 @@ import { ScoreChange } from '../components/report/ScoreChange';
 import { formatObservedDay } from '../components/report/TypeCard';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { usePastSets } from '../hooks/usePastResults';
+import { useKorean } from '../locales/KoreanContext';
 
 const dated = ({ submittedAt, scores }: PastSet): Compared => ({
   name: formatObservedDay(submittedAt),
@@ -23,7 +23,7 @@ const dated = ({ submittedAt, scores }: PastSet): Compared => ({
 });
 
 function ScoreHistory({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const { sets, query } = usePastSets(child);
   const [chosenId, setChosenId] = useState<string | null>(null);

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SoftText } from '../components/basics/AppText';
 import { Button } from '../components/basics/Button';
 import { Card } from '../components/basics/Card';
@@ -9,9 +8,10 @@ import { ObservationFlow } from '../components/observation/ObservationFlow';
 import { useFamily } from '../contexts/FamilyContext';
 import { useParentAnswerSheet } from '../hooks/useAnswerSheet';
 import type { ScreenProps } from '../hooks/useAppNavigation';
+import { useKorean } from '../locales/KoreanContext';
 
 export function SelfCheckScreen({ navigation }: ScreenProps<'SelfCheck'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [{ parent }, sheet] = [useFamily(), useParentAnswerSheet()];
   const [isAnswering, setIsAnswering] = useState(!parent.selfScores || sheet.answers.some(Boolean));
   if (parent.selfScores && !isAnswering) {

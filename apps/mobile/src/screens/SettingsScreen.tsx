@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ErrorText, Eyebrow } from '../components/basics/AppText';
 import { Card } from '../components/basics/Card';
 import { LinkRow, SwitchRow } from '../components/basics/Rows';
@@ -11,9 +10,10 @@ import type { ScreenProps } from '../hooks/useAppNavigation';
 import { useExport } from '../hooks/useExport';
 import { useReminderChoice } from '../hooks/useReminders';
 import { useTask } from '../hooks/useTask';
+import { useKorean } from '../locales/KoreanContext';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [reminders, exporting] = [useReminderChoice(), useExport()];
   const turning = useTask(reminders.turn);
   return (

@@ -1,5 +1,4 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { SoftText } from '../components/basics/AppText';
 import { TaskButton } from '../components/basics/Button';
@@ -9,9 +8,10 @@ import { StackPage } from '../components/frame/StackPage';
 import { ShareCard } from '../components/report/ShareCard';
 import { useDevice } from '../contexts/DeviceContext';
 import { useTask } from '../hooks/useTask';
+import { useKorean } from '../locales/KoreanContext';
 
 function ShareResult({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { sharing } = useDevice();
   const card = useRef<View>(null);
   const [showsNickname, setShowsNickname] = useState(false);

@@ -1,7 +1,6 @@
 import { formatAge, STAGE_LABELS } from '@sherbet/core/age';
 import { formatDayWithWeekday } from '@sherbet/core/dayText';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AdBanner } from '../components/AdBanner';
 import { Eyebrow, Heading } from '../components/basics/AppText';
@@ -21,9 +20,10 @@ import { useFamily } from '../contexts/FamilyContext';
 import { useParentStore } from '../contexts/ParentStoreContext';
 import { useNoteConcerns } from '../hooks/useNoteConcerns';
 import { useToday } from '../hooks/useToday';
+import { useKorean } from '../locales/KoreanContext';
 
 function Today({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [{ parent }, store, today] = [useFamily(), useParentStore(), useToday()];
   const concerns = useNoteConcerns(child);
   return (

@@ -1,8 +1,8 @@
 import type { ErrorReply } from '@sherbet/core/api/fields';
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { Failure, unreachable } from './failure';
 
-export const REQUEST_LIMIT_MS = 20_000;
+const REQUEST_LIMIT_MS = 20_000;
 
 export type Send = <Reply>(request: AxiosRequestConfig, token?: string) => Promise<Reply>;
 
@@ -27,10 +27,14 @@ function accept(response: AxiosResponse<unknown>): AxiosResponse {
 
 /** The app's one axios client. Every failure leaves it as a `Failure`. */
 export function createHttpClient(baseURL: string, limitMs = REQUEST_LIMIT_MS): Send {
-  const client = axios.create({ baseURL, validateStatus: null });
-  client.interceptors.response.use(accept, () => Promise.reject(unreachable()));
+  // Made at the first request, so that launch does not load axios.
+  let client: AxiosInstance | undefined;
 
   return async <Reply>(request: AxiosRequestConfig, token?: string): Promise<Reply> => {
+    if (!client) {
+      client = axios.create({ baseURL, validateStatus: null });
+      client.interceptors.response.use(accept, () => Promise.reject(unreachable()));
+    }
     // Our own timer: the platform's timeout does not fire on every stalled connection.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), limitMs);

@@ -28,7 +28,6 @@ export class ParentStore {
         staleTime: FRESH_FOR_MS,
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
   readonly outbox: Outbox;
@@ -58,6 +57,7 @@ export class ParentStore {
 
   /** The rest of launch, once the first screen is up. */
   async resume(): Promise<void> {
+    void this.queries.refetchQueries({ queryKey: HOME_KEY, stale: true }, { cancelRefetch: false });
     await this.cache.restoreRest();
     await this.outbox.replay();
   }

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import bold from 'pretendard/dist/public/static/Pretendard-Bold.otf';
 import regular from 'pretendard/dist/public/static/Pretendard-Regular.otf';
@@ -13,6 +14,10 @@ export const cappedSize: (points: number, multiplier: number) => TextStyle | nul
 
 /** True once text can be drawn; if the font fails to load, the system's stands in. */
 export function useBundledFonts(): boolean {
-  const [isLoaded, error] = useFonts({ 'Pretendard-Regular': regular, 'Pretendard-Bold': bold });
+  const [isLoaded, error] = useFonts({
+    'Pretendard-Regular': regular,
+    'Pretendard-Bold': bold,
+    ...Ionicons.font,
+  });
   return isLoaded || error !== null;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 
 const face = {
-  fontFamily: '"Pretendard Variable", sans-serif',
+  fontFamily: '"Pretendard Common", "Pretendard Whole", sans-serif',
   wordBreak: 'keep-all',
   overflowWrap: 'anywhere',
 };
@@ -17,5 +17,8 @@ export const cappedSize = (points: number, multiplier: number): object => ({
   lineHeight: '1.5',
 });
 
-/** The page's stylesheet loads the font. */
+// The page's stylesheet declares the fonts. Asked for now, they are ready before any text is laid out.
+for (const font of ['400 1em "Pretendard Common"', '700 1em "Pretendard Common"', '1em ionicons'])
+  document.fonts.load(font).catch(() => undefined);
+
 export const useBundledFonts = (): boolean => true;

@@ -1,21 +1,25 @@
 import { memo, type ReactNode } from 'react';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { COLOURS } from '../../styles/tokens';
+
+/** Rings so small that the stroke fills them. */
+const dotAt = (x: number): string => `M${x - 1.2} -2a1.2 1.2 0 0 0 2.4 0a1.2 1.2 0 0 0 -2.4 0`;
 
 /** Drawn around the origin, about 30 units wide. */
 const EYES = {
-  dots: 'M-10 -2v.1M10 -2v.1',
+  dots: dotAt(-10) + dotAt(10),
   arcs: 'M-14 -1q4 -6 8 0M6 -1q4 -6 8 0',
   calm: 'M-14 -3q4 5 8 0M6 -3q4 5 8 0',
-  wink: 'M-14 -1q4 -6 8 0',
+  wink: `M-14 -1q4 -6 8 0${dotAt(10)}`,
 };
+/** An open mouth is shaded in with strokes. */
 const MOUTHS = {
   frown: 'M-7 11q7 -8 14 0',
   uneasy: 'M-6 10q6 -3 12 0',
   level: 'M-6 9h12',
   smile: 'M-6 7q6 6 12 0',
-  grin: 'M-6 6h12a6 6 0 0 1 -12 0z',
-  wonder: 'M0 6a2.6 3 0 1 0 .1 0z',
+  grin: 'M-6 6h12a6 6 0 0 1 -12 0zM-4 8h8M-3 10h6',
+  wonder: 'M0 6a2.6 3 0 1 0 .1 0zM-.7 7.5v3M.7 7.5v3',
 };
 
 export interface Expression {
@@ -23,14 +27,18 @@ export interface Expression {
   mouth: keyof typeof MOUTHS;
 }
 
-export function Features({ eyes, mouth }: Expression): ReactNode {
-  const isOpen = mouth === 'grin' || mouth === 'wonder';
+/** One stroked path: a screen draws dozens of faces, and each shape is a view of its own. */
+export function Features({ eyes, mouth, transform }: Expression & { transform?: string }): ReactNode {
   return (
-    <G stroke={COLOURS.ink} strokeWidth={2.4} strokeLinecap="round" strokeLinejoin="round" fill="none">
-      <Path d={EYES[eyes]} strokeWidth={eyes === 'dots' ? 5.2 : 2.4} />
-      {eyes === 'wink' && <Path d="M10 -2v.1" strokeWidth={5.2} />}
-      <Path d={MOUTHS[mouth]} fill={isOpen ? COLOURS.ink : 'none'} />
-    </G>
+    <Path
+      d={EYES[eyes] + MOUTHS[mouth]}
+      transform={transform}
+      stroke={COLOURS.ink}
+      strokeWidth={2.6}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      fill="none"
+    />
   );
 }
 

@@ -8,13 +8,13 @@ const { leadership, sociability, creativity, inquisitiveness, perseverance, empa
 /** One for each axis, standing on the origin. A sherbet wears the two of its pair. */
 export const TOPPINGS: Record<Axis, ReactNode> = {
   leadership: (
-    <G>
+    <>
       <Path d="M0 -20l15 5.5l-15 5.5z" fill={leadership.text} />
       <Path d="M0 3v-23" stroke={COLOURS.ink} strokeWidth={2} strokeLinecap="round" />
-    </G>
+    </>
   ),
   sociability: (
-    <G>
+    <>
       <Path d="M0 3v-8" stroke={COLOURS.ink} strokeWidth={1.4} />
       <Circle cy={-12} r={8} fill={sociability.fill} stroke={sociability.text} strokeWidth={1.2} />
       <Path
@@ -24,7 +24,7 @@ export const TOPPINGS: Record<Axis, ReactNode> = {
         strokeLinecap="round"
         fill="none"
       />
-    </G>
+    </>
   ),
   creativity: (
     <Path

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { Task } from '../../hooks/useTask';
 import { COLOURS } from '../../styles/tokens';
 import { AppText, ErrorText } from './AppText';
@@ -25,7 +26,7 @@ interface ButtonProps {
   className?: string;
 }
 
-export function Button({
+const DrawnButton = memo(function DrawnButton({
   label,
   onPress,
   look = 'main',
@@ -40,7 +41,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={text} /> : icon && <Icon name={icon} colour={text} />}
@@ -49,6 +50,11 @@ export function Button({
       </AppText>
     </Tap>
   );
+});
+
+/** A new `onPress` alone does not draw it again. */
+export function Button({ onPress, ...rest }: ButtonProps): ReactNode {
+  return <DrawnButton {...rest} onPress={useLatestCallback(() => onPress())} />;
 }
 
 /** A button that runs a task, under the reason why it last failed. */
@@ -68,15 +74,25 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disab
   icon: IconName;
 }
 
-export function IconButton({ icon, label, onPress, disabled, className = '' }: IconButtonProps): ReactNode {
+const DrawnIconButton = memo(function DrawnIconButton({
+  icon,
+  label,
+  onPress,
+  disabled,
+  className = '',
+}: IconButtonProps): ReactNode {
   return (
     <Tap
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       <Icon name={icon} size={22} />
     </Tap>
   );
+});
+
+export function IconButton({ onPress, ...rest }: IconButtonProps): ReactNode {
+  return <DrawnIconButton {...rest} onPress={useLatestCallback(() => onPress())} />;
 }

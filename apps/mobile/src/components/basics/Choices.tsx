@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { COLOURS } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Tap } from './Tap';
@@ -29,6 +30,38 @@ const LOOKS = {
   },
 };
 
+interface ChoiceProps {
+  label: string;
+  place: number;
+  look: keyof typeof LOOKS;
+  isChosen: boolean;
+  onChoose(place: number): void;
+}
+
+const Choice = memo(function Choice({ label, place, look, isChosen, onChoose }: ChoiceProps): ReactNode {
+  const styles = LOOKS[look];
+  const chosenColour = look === 'segments' ? COLOURS.main : COLOURS.white;
+  return (
+    <Tap
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={label}
+      onPress={() => onChoose(place)}
+      className={`items-center justify-center rounded-control border py-2 ${styles.option} ${isChosen ? styles.on : styles.off}`}
+    >
+      <AppText
+        size="small"
+        maxFontSizeMultiplier={look === 'chips' ? undefined : 1.4}
+        bold={isChosen}
+        colour={isChosen ? chosenColour : COLOURS.ink}
+        className="text-center"
+      >
+        {label}
+      </AppText>
+    </Tap>
+  );
+});
+
 export function Choices<Value>({
   label,
   options,
@@ -36,33 +69,19 @@ export function Choices<Value>({
   onChange,
   look = 'buttons',
 }: ChoicesProps<Value>): ReactNode {
-  const styles = LOOKS[look];
-  const chosenColour = look === 'segments' ? COLOURS.main : COLOURS.white;
+  const choose = useLatestCallback((place: number) => options[place] && onChange(options[place].value));
   return (
-    <View role="radiogroup" aria-label={label} className={`flex-row ${styles.row}`}>
-      {options.map((option) => {
-        const isChosen = option.value === value;
-        return (
-          <Tap
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isChosen}
-            aria-label={option.label}
-            onPress={() => onChange(option.value)}
-            className={`items-center justify-center rounded-control border py-2 ${styles.option} ${isChosen ? styles.on : styles.off}`}
-          >
-            <AppText
-              size="small"
-              maxFontSizeMultiplier={look === 'chips' ? undefined : 1.4}
-              bold={isChosen}
-              colour={isChosen ? chosenColour : COLOURS.ink}
-              className="text-center"
-            >
-              {option.label}
-            </AppText>
-          </Tap>
-        );
-      })}
+    <View role="radiogroup" aria-label={label} className={`flex-row ${LOOKS[look].row}`}>
+      {options.map((option, place) => (
+        <Choice
+          key={String(option.value)}
+          label={option.label}
+          place={place}
+          look={look}
+          isChosen={option.value === value}
+          onChoose={choose}
+        />
+      ))}
     </View>
   );
 }

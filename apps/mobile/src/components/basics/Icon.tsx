@@ -1,9 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { type ComponentProps, memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { COLOURS, type Hue } from '../../styles/tokens';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = keyof typeof GLYPHS;
+
+// The font loads with the app's others, so no icon waits for it or is drawn twice.
+const { glyph } = StyleSheet.create({
+  glyph: { fontFamily: 'ionicons', flexShrink: 0, includeFontPadding: false },
+});
 
 /** Decoration: the control around it carries the label. */
 export const Icon = memo(function Icon({
@@ -16,9 +21,14 @@ export const Icon = memo(function Icon({
   colour?: string;
 }): ReactNode {
   return (
-    <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
-      <Ionicons name={name} size={size} color={colour} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      className="web:select-none"
+      style={[glyph, { color: colour, fontSize: size, lineHeight: size, width: size }]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
   );
 });
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTask } from '../../hooks/useTask';
+import { useKorean } from '../../locales/KoreanContext';
 import { COLUMN_WIDTH } from '../../styles/tokens';
 import { AppText, Heading } from './AppText';
 import { Button, IconButton, TaskButton } from './Button';
@@ -13,7 +13,7 @@ export function Sheet({
   onClose,
   children,
 }: PropsWithChildren<{ title: string; onClose(): void }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
@@ -61,7 +61,7 @@ export function Confirmation({
   onConfirm,
   onClose,
 }: ConfirmationProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const confirming = useTask(async () => onConfirm());
   return (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useKorean } from '../../locales/KoreanContext';
 import { messageOf } from '../../services/failure';
 import { COLOURS } from '../../styles/tokens';
 import { Scoop } from '../art/Scoop';
@@ -45,7 +45,7 @@ export function Skeleton({ label }: { label: string }): ReactNode {
 }
 
 export function RetryNotice({ message, onRetry }: { message: string; onRetry(): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   return (
     <Inset hue={COLOURS.alert}>
       <ErrorText>{message}</ErrorText>
@@ -55,7 +55,7 @@ export function RetryNotice({ message, onRetry }: { message: string; onRetry(): 
 }
 
 export function OfflineNotice({ text }: { text?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   return useIsOnline() ? null : <Notice icon="cloud-offline-outline">{text ?? t('offline.general')}</Notice>;
 }
 
@@ -68,7 +68,7 @@ interface Loading {
 
 /** What stands in for a query that has nothing to show yet. */
 export function NotLoaded({ query }: { query: Loading }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const isOnline = useIsOnline();
   if (query.data !== undefined) return null;
   if (!isOnline) return <OfflineNotice text={t('offline.notCached')} />;

@@ -6,15 +6,16 @@ import { formatDayWithWeekday } from '@sherbet/core/dayText';
 import { TEXT_LIMITS } from '@sherbet/core/text';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCheckInChanges } from '../../hooks/useCheckInChanges';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useToday } from '../../hooks/useToday';
+import { useKorean } from '../../locales/KoreanContext';
 import { Heading, SoftText } from '../basics/AppText';
 import { IconButton, TaskButton } from '../basics/Button';
 import { Card } from '../basics/Card';
 import { FormText } from '../basics/Fields';
+import { Soon } from '../basics/Soon';
 import type { ChildProps } from '../frame/childScreens';
 import { LeaveGuard } from '../frame/LeaveGuard';
 import { StackPage } from '../frame/StackPage';
@@ -34,7 +35,7 @@ interface CheckInFormProps extends ChildProps {
 }
 
 export function CheckInForm({ child, firstDate, onSaved }: CheckInFormProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [today, changes] = [useToday(), useCheckInChanges()];
   const entryOn = (date: Day): { date: Day; shown?: CheckIn } => ({
     date,
@@ -97,15 +98,17 @@ export function CheckInForm({ child, firstDate, onSaved }: CheckInFormProps): Re
         ))}
       </Card>
       {shown && <OtherNotes notes={shown.otherNotes} hint={t('checkIn.otherNotesHint')} />}
-      <FormText
-        control={form.control}
-        name="note"
-        label={t('checkIn.note')}
-        placeholder={t('checkIn.notePlaceholder')}
-        limit={TEXT_LIMITS.note}
-        multiline
-        className="min-h-20"
-      />
+      <Soon>
+        <FormText
+          control={form.control}
+          name="note"
+          label={t('checkIn.note')}
+          placeholder={t('checkIn.notePlaceholder')}
+          limit={TEXT_LIMITS.note}
+          multiline
+          className="min-h-20"
+        />
+      </Soon>
       <LeaveGuard isDirty={isDirty} />
     </StackPage>
   );

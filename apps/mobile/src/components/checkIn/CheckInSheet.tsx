@@ -2,10 +2,10 @@ import type { CheckIn } from '@sherbet/core/api/checkIns';
 import { checkInDateProblem } from '@sherbet/core/checkIns';
 import { formatDayWithWeekday } from '@sherbet/core/dayText';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCheckInChanges } from '../../hooks/useCheckInChanges';
 import { useToday } from '../../hooks/useToday';
+import { useKorean } from '../../locales/KoreanContext';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { Inset } from '../basics/Card';
@@ -14,7 +14,7 @@ import { OtherNotes } from './OtherNotes';
 
 /** One stored day, with edit while it is recent and delete always. */
 export function CheckInSheet({ checkIn, onClose }: { checkIn: CheckIn; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [navigation, today, changes] = [useAppNavigation(), useToday(), useCheckInChanges()];
   const [isDeleting, setIsDeleting] = useState(false);
   const { childId, date, note, otherNotes } = checkIn;

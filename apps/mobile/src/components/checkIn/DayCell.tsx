@@ -2,8 +2,8 @@ import type { CheckIn } from '@sherbet/core/api/checkIns';
 import type { Day } from '@sherbet/core/calendar';
 import { formatDayWithWeekday } from '@sherbet/core/dayText';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS, MEASURE_HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
 import { AppText } from '../basics/AppText';
@@ -23,7 +23,7 @@ interface DayCellProps {
 
 /** One day of a strip or calendar: its mood, an invitation, or nothing. A missed day is never marked as a fault. */
 export function DayCell({ date, caption, checkIn, isToday, onPress }: DayCellProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const state = checkIn ? t('checkIn.summary', { ...checkIn }) : t('checkIn.none');
   return (
     <Tap

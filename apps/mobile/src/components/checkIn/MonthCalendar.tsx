@@ -11,8 +11,8 @@ import {
 } from '@sherbet/core/calendar';
 import { checkInDateProblem } from '@sherbet/core/checkIns';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { Heading, SoftText } from '../basics/AppText';
 import { IconButton } from '../basics/Button';
 import { DayCell, DayRow } from './DayCell';
@@ -33,7 +33,7 @@ export function MonthCalendar({
   onMonthChange,
   onDayPress,
 }: MonthCalendarProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [firstMonday, nextMonth] = [mondayOf(month), addMonths(month, 1)];
   const weeks = Array.from({ length: Math.ceil(daysBetween(firstMonday, nextMonth) / 7) }, (_, week) =>
     daysEndingOn(addDays(firstMonday, week * 7 + 6), 7),

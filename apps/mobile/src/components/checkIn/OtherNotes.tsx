@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS } from '../../styles/tokens';
 import { AppText, Eyebrow, SoftText } from '../basics/AppText';
 import { Inset } from '../basics/Card';
 
 /** Notes that another phone wrote for the same day. */
 export function OtherNotes({ notes, hint }: { notes: string[]; hint?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   if (notes.length === 0) return null;
   return (
     <Inset hue={COLOURS.lemon}>

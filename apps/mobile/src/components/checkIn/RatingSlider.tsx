@@ -1,8 +1,8 @@
 import Slider from '@react-native-community/slider';
 import type { Measure } from '@sherbet/core/checkIns';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS, MEASURE_HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
 import { AppText, ErrorText } from '../basics/AppText';
@@ -16,8 +16,13 @@ interface RatingSliderProps {
   error?: string;
 }
 
-export function RatingSlider({ measure, value, onChange, error }: RatingSliderProps): ReactNode {
-  const { t } = useTranslation();
+export const RatingSlider = memo(function RatingSlider({
+  measure,
+  value,
+  onChange,
+  error,
+}: RatingSliderProps): ReactNode {
+  const t = useKorean();
   const hue = MEASURE_HUES[measure];
   const question = t(`checkIn.questions.${measure}`);
   const choose = (position: number): void => onChange(Math.round(position));
@@ -72,4 +77,4 @@ export function RatingSlider({ measure, value, onChange, error }: RatingSliderPr
       <ErrorText>{error}</ErrorText>
     </View>
   );
-}
+});

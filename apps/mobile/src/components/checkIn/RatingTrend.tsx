@@ -4,7 +4,7 @@ import { type Measure, MEASURES } from '@sherbet/core/checkIns';
 import { formatMonthDay } from '@sherbet/core/dayText';
 import { mean } from '@sherbet/core/signals/statistics';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useKorean } from '../../locales/KoreanContext';
 import { MEASURE_HUES } from '../../styles/tokens';
 import { AppText } from '../basics/AppText';
 import { Card, Inset } from '../basics/Card';
@@ -14,7 +14,7 @@ import { TrendChart } from '../TrendChart';
 export const TREND_WEEKS = [1, 4, 12];
 
 export function RatingTrend({ byDate, today }: { byDate: ReadonlyMap<Day, CheckIn>; today: Day }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [weeks, setWeeks] = useState(4);
   const [measure, setMeasure] = useState<Measure>('mood');
   const days = daysEndingOn(today, weeks * 7);

@@ -1,8 +1,8 @@
 import type { ChatMessage } from '@sherbet/core/api/chat';
 import { type Topic, TOPIC_LABELS } from '@sherbet/core/topics';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { AppText, ErrorText, SoftText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 
@@ -42,14 +42,14 @@ export function TopicButtons({
   );
 }
 
-export function StoredMessage({
+export const StoredMessage = memo(function StoredMessage({
   message,
   onReport,
 }: {
   message: ChatMessage;
   onReport(id: string): void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { id, role, text, writer, reported } = message;
   return (
     <View className="px-4 py-1">
@@ -67,7 +67,7 @@ export function StoredMessage({
       )}
     </View>
   );
-}
+});
 
 interface UnsentBubbleProps {
   text: string;
@@ -86,7 +86,7 @@ export function UnsentBubble({
   onResend,
   onEdit,
 }: UnsentBubbleProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   return (
     <View className="gap-2 py-1">
       <Bubble isParents text={text} />

@@ -1,10 +1,10 @@
 import { chatInput } from '@sherbet/core/api/chat';
 import { isBlank, TEXT_LIMITS } from '@sherbet/core/text';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTypedMessage } from '../../hooks/useTypedMessage';
+import { useKorean } from '../../locales/KoreanContext';
 import { ErrorText, SoftText } from '../basics/AppText';
 import { IconButton } from '../basics/Button';
 import { Counter, TextBox } from '../basics/Fields';
@@ -22,7 +22,7 @@ export function Composer({
   isSending: boolean;
   onSend(text: string): void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const isOnline = useIsOnline();
   const [typed, setTyped] = useTypedMessage(childId);
   const [problem, setProblem] = useState<string>();

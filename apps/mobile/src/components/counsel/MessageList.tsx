@@ -1,15 +1,102 @@
 import type { ChatMessage } from '@sherbet/core/api/chat';
-import { TOPIC_LABELS } from '@sherbet/core/topics';
+import { type Topic, TOPIC_LABELS } from '@sherbet/core/topics';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { memo, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { CounselThread } from '../../hooks/useCounselThread';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useKorean } from '../../locales/KoreanContext';
+import type { UnsentMessage } from '../../services/preferences';
 import { ConfirmSheet } from '../basics/Sheet';
 import { StoredMessage, TopicButtons, UnsentBubble } from './Bubbles';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
+
+interface ThreadEndProps extends Pick<CounselThread, 'unsent' | 'sendingId'> {
+  topics: Topic[] | undefined;
+  error: string | null;
+  canSend: boolean;
+  onPick(topic: Topic): void;
+  onResend(message: UnsentMessage): void;
+  onEdit(message: UnsentMessage): void;
+}
+
+function ThreadEnd({
+  unsent,
+  sendingId,
+  topics = [],
+  error,
+  canSend,
+  onPick,
+  onResend,
+  onEdit,
+}: ThreadEndProps): ReactNode {
+  return (
+    <View className="gap-1 px-4 pb-3">
+      {unsent.length === 0 && <TopicButtons topics={topics} disabled={!canSend} onPick={onPick} />}
+      {unsent.map((message) => (
+        <UnsentBubble
+          key={message.id}
+          text={message.text}
+          isSending={message.id === sendingId}
+          error={error}
+          canResend={canSend}
+          onResend={() => onResend(message)}
+          onEdit={() => onEdit(message)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface RowsProps extends Omit<ThreadEndProps, 'topics'> {
+  messages: ChatMessage[];
+  onReport(id: string): void;
+  onStartReached(): void;
+}
+
+/** Memoised, because the list measures every row each time that it is drawn. */
+const Rows = memo(function Rows({ messages, onReport, onStartReached, ...end }: RowsProps): ReactNode {
+  const list = useRef<FlashListRef<ChatMessage>>(null);
+  const height = useRef<number>(null);
+  const newest = messages.at(-1);
+  const draw = useCallback(
+    ({ item }: { item: ChatMessage }) => <StoredMessage message={item} onReport={onReport} />,
+    [onReport],
+  );
+
+  // A reply taller than the list is shown from its first line.
+  const showNewest = useLatestCallback(() => {
+    if (end.unsent.length > 0 || !newest) list.current?.scrollToEnd({ animated: false });
+    else void list.current?.scrollToIndex({ index: messages.length - 1, animated: false });
+  });
+  useEffect(() => {
+    if (height.current !== null) showNewest();
+  }, [newest?.id, end.sendingId, showNewest]);
+  // At first, and when the keyboard or the safety banner takes room.
+  const follow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.height !== height.current) showNewest();
+    height.current = layout.height;
+  };
+
+  return (
+    <View className="flex-1" onLayout={follow}>
+      <FlashList
+        ref={list}
+        data={messages}
+        renderItem={draw}
+        keyExtractor={({ id }) => id}
+        getItemType={({ role }) => role}
+        ListFooterComponent={<ThreadEnd {...end} topics={newest?.topicChoices} />}
+        maintainVisibleContentPosition={FROM_BOTTOM}
+        onStartReached={onStartReached}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+    </View>
+  );
+});
 
 export function MessageList({
   thread,
@@ -18,65 +105,25 @@ export function MessageList({
   thread: CounselThread;
   onEdit(text: string): void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { messages, unsent, sendingId, sending, query } = thread;
-  const canSend = useIsOnline() && !sending.isBusy;
-  const list = useRef<FlashListRef<ChatMessage>>(null);
   const [reportedId, setReportedId] = useState<string | null>(null);
-  // It changes when the keyboard or the safety banner takes room.
-  const [height, setHeight] = useState(0);
-  const newest = messages.at(-1);
-  const draw = useCallback(
-    ({ item }: { item: ChatMessage }) => <StoredMessage message={item} onReport={setReportedId} />,
-    [],
-  );
-
-  // A reply taller than the list is shown from its first line.
-  const showNewest = useEffectEvent(() => {
-    if (unsent.length > 0 || !newest) list.current?.scrollToEnd({ animated: false });
-    else void list.current?.scrollToIndex({ index: messages.length - 1, animated: false });
-  });
-  useEffect(() => showNewest(), [newest?.id, sendingId, height]);
-
-  const footer = (
-    <View className="gap-1 px-4 pb-3">
-      {unsent.length === 0 && (
-        <TopicButtons
-          topics={newest?.topicChoices ?? []}
-          disabled={!canSend}
-          onPick={(topic) => thread.ask(TOPIC_LABELS[topic], topic)}
-        />
-      )}
-      {unsent.map((message) => (
-        <UnsentBubble
-          key={message.id}
-          text={message.text}
-          isSending={message.id === sendingId}
-          error={sending.error}
-          canResend={canSend}
-          onResend={() => sending.run(message)}
-          onEdit={() => {
-            onEdit(message.text);
-            thread.withdraw(message.id);
-          }}
-        />
-      ))}
-    </View>
-  );
-
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <FlashList
-        ref={list}
-        data={messages}
-        renderItem={draw}
-        keyExtractor={({ id }) => id}
-        getItemType={({ role }) => role}
-        ListFooterComponent={footer}
-        maintainVisibleContentPosition={FROM_BOTTOM}
-        onStartReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
+    <>
+      <Rows
+        {...{ messages, unsent, sendingId }}
+        error={sending.error}
+        canSend={useIsOnline() && !sending.isBusy}
+        onPick={useLatestCallback((topic: Topic) => thread.ask(TOPIC_LABELS[topic], topic))}
+        onResend={useLatestCallback(sending.run)}
+        onEdit={useLatestCallback(({ id, text }: UnsentMessage) => {
+          onEdit(text);
+          thread.withdraw(id);
+        })}
+        onReport={setReportedId}
+        onStartReached={useLatestCallback(
+          () => query.hasNextPage && !query.isFetching && void query.fetchNextPage(),
+        )}
       />
       {reportedId && (
         <ConfirmSheet
@@ -87,6 +134,6 @@ export function MessageList({
           onClose={() => setReportedId(null)}
         />
       )}
-    </View>
+    </>
   );
 }

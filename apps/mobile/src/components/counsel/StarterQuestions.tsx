@@ -1,14 +1,14 @@
 import { adviceAge, bandOfAge } from '@sherbet/core/age';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useToday';
+import { useKorean } from '../../locales/KoreanContext';
 import { Button } from '../basics/Button';
 import { EmptyState } from '../basics/States';
 import type { ChildProps } from '../frame/childScreens';
 
 export function StarterQuestions({ child, onAsk }: ChildProps & { onAsk(text: string): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const isOnline = useIsOnline();
   const age = adviceAge(child.birthDate, useToday());
   const questions = t(`counsel.starters.${age < 2 ? 'infant' : bandOfAge(age)}`, { returnObjects: true });

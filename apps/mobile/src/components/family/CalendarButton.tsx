@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type Day, partsOf, toDay } from '@sherbet/core/calendar';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { Button, IconButton } from '../basics/Button';
 import { Sheet } from '../basics/Sheet';
 
@@ -10,7 +10,7 @@ const NOON = 12;
 
 /** The platform's date picker. It speaks `Date`, so days cross by their local parts, at noon. */
 export function CalendarButton({ day, onPick }: { day: Day; onPick(day: Day): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
   const { year, month, date } = partsOf(day);

@@ -5,8 +5,8 @@ import { formatFullDay, parseDay } from '@sherbet/core/dayText';
 import { TEXT_LIMITS } from '@sherbet/core/text';
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday';
+import { useKorean } from '../../locales/KoreanContext';
 import { Choices } from '../basics/Choices';
 import { Field, FormText } from '../basics/Fields';
 import { CalendarButton } from './CalendarButton';
@@ -15,7 +15,7 @@ const PICKER_STARTS_MONTHS_AGO = 60;
 const AS_EDIT = { shouldDirty: true };
 
 export function ChildFields({ form: { control, setValue } }: { form: UseFormReturn<ChildInput> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const today = useToday();
   const [typedDate, sex, chosenStage] = useWatch({ control, name: ['birthDate', 'sex', 'schoolStage'] });
   const birthDate = parseDay(typedDate);

@@ -1,8 +1,8 @@
 import type { Consents } from '@sherbet/core/api/account';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKorean } from '../../locales/KoreanContext';
 import { Button } from '../basics/Button';
 import { CheckRow } from '../basics/Rows';
 
@@ -14,7 +14,7 @@ export function ConsentChoices({
   value: Consents;
   onChange(consents: Consents): void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const operator = useFamily().service.modelOperator;
   const kinds: (keyof Consents)[] = operator

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKorean } from '../../locales/KoreanContext';
 import { EmptyState } from '../basics/States';
 
 /** Stands in for a form whose consent has been withdrawn. */
 export function ConsentPrompt(): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const action = { label: t('consent.title'), onPress: () => navigation.navigate('Consents') };
   return <EmptyState title={t('consent.neededTitle')} text={t('consent.neededText')} action={action} />;

@@ -1,7 +1,7 @@
 import type { InsightKind } from '@sherbet/core/api/insights';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useInsight } from '../../hooks/useInsight';
+import { useKorean } from '../../locales/KoreanContext';
 import { HUES } from '../../styles/tokens';
 import { Card, TitledCard } from '../basics/Card';
 import { type Compared, ComparedHexagons } from '../hexagon/ComparedHexagons';
@@ -16,7 +16,7 @@ interface InsightViewProps {
 }
 
 export function InsightView({ kind, childId, siblingId, first, second }: InsightViewProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { text: insight, ...progress } = useInsight(kind, childId, siblingId);
   return (
     <>

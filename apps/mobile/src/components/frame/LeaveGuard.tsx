@@ -1,7 +1,7 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKorean } from '../../locales/KoreanContext';
 import { ConfirmSheet } from '../basics/Sheet';
 
 /** Going back, or a reminder's jump to the tabs. A screen that has saved leaves by another action. */
@@ -12,7 +12,7 @@ const isTurningAway = ({ type, payload }: NavigationAction): boolean =>
 
 /** Asks before unsaved typing is lost. */
 export function LeaveGuard({ isDirty }: { isDirty: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty, ({ data: { action } }) =>

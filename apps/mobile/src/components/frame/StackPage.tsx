@@ -1,8 +1,8 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKorean } from '../../locales/KoreanContext';
 import { AppText, Heading } from '../basics/AppText';
 import { IconButton } from '../basics/Button';
 import { Page, type PageProps } from './Page';
@@ -20,7 +20,7 @@ export function HeaderBar({ children }: PropsWithChildren): ReactNode {
 }
 
 export const StackHeader = memo(function StackHeader({ title }: { title: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   return (
     <HeaderBar>

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TabRoutes } from '../../hooks/useAppNavigation';
+import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS } from '../../styles/tokens';
 import { AppText } from '../basics/AppText';
 import { Icon, type IconName } from '../basics/Icon';
@@ -16,36 +16,49 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Counsel: 'chatbubble-ellipses-outline',
 };
 
+interface TabProps {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+  onOpen(name: keyof TabRoutes): void;
+}
+
+const Tab = memo(function Tab({ name, isSelected, onOpen }: TabProps): ReactNode {
+  const label = useKorean()(`tabs.${name}`);
+  return (
+    <Tap
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={label}
+      onPress={() => onOpen(name)}
+      className="flex-1 items-center"
+    >
+      <View
+        className={`h-9 w-9 items-center justify-center rounded-full ${isSelected ? 'bg-main' : 'bg-white'}`}
+      >
+        <Icon name={ICONS[name]} colour={isSelected ? COLOURS.white : COLOURS.ink} />
+      </View>
+      <AppText size="caption" bold={isSelected} maxFontSizeMultiplier={HEADER_SCALE}>
+        {label}
+      </AppText>
+    </Tap>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View
       role="tablist"
       className="flex-row bg-frame pt-2"
       style={{ paddingBottom: Math.max(insets.bottom, 4) }}
     >
-      {state.routes.map((route, index) => {
-        const [name, isSelected] = [route.name as keyof TabRoutes, index === state.index];
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={t(`tabs.${name}`)}
-            onPress={() => navigation.navigate(name)}
-            className="flex-1 items-center"
-          >
-            <View
-              className={`h-9 w-9 items-center justify-center rounded-full ${isSelected ? 'bg-main' : 'bg-white'}`}
-            >
-              <Icon name={ICONS[name]} colour={isSelected ? COLOURS.white : COLOURS.ink} />
-            </View>
-            <AppText size="caption" bold={isSelected} maxFontSizeMultiplier={HEADER_SCALE}>
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Tap>
-        );
-      })}
+      {state.routes.map(({ name }, index) => (
+        <Tab
+          key={name}
+          name={name as keyof TabRoutes}
+          isSelected={index === state.index}
+          onOpen={navigation.navigate}
+        />
+      ))}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { formatAge } from '@sherbet/core/age';
 import { sherbetOf } from '@sherbet/core/sherbet';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
+import { useKorean } from '../../locales/KoreanContext';
 import { Scoop } from '../art/Scoop';
 import { AppText, Heading, SoftText } from '../basics/AppText';
 import { Button, IconButton } from '../basics/Button';
@@ -16,7 +16,7 @@ import { Tap } from '../basics/Tap';
 import { HEADER_SCALE, HeaderBar } from './StackPage';
 
 function ChildPicker({ onClose }: { onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { children, selectedChild, selectChild } = useFamily();
   const [navigation, today] = [useAppNavigation(), useToday()];
   return (
@@ -50,8 +50,8 @@ function ChildPicker({ onClose }: { onClose(): void }): ReactNode {
 }
 
 /** Always shows whose screen this is. */
-export function TabHeader({ action }: { action?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+export const TabHeader = memo(function TabHeader(): ReactNode {
+  const t = useKorean();
   const child = useFamily().selectedChild;
   const navigation = useAppNavigation();
   const [isPicking, setIsPicking] = useState(false);
@@ -81,7 +81,6 @@ export function TabHeader({ action }: { action?: ReactNode }): ReactNode {
           <Heading {...oneLine}>{t('appName')}</Heading>
         )}
       </View>
-      {action}
       <IconButton
         icon="settings-outline"
         label={t('settings.title')}
@@ -91,4 +90,4 @@ export function TabHeader({ action }: { action?: ReactNode }): ReactNode {
       {isPicking && <ChildPicker onClose={() => setIsPicking(false)} />}
     </HeaderBar>
   );
-}
+});

@@ -1,9 +1,9 @@
 import { useRoute } from '@react-navigation/native';
 import type { ChildOverview } from '@sherbet/core/api/home';
 import type { ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKorean } from '../../locales/KoreanContext';
 import { EmptyState } from '../basics/States';
 import { UnsentWrites } from '../today/UnsentWrites';
 import { Page } from './Page';
@@ -16,7 +16,7 @@ export interface ChildProps {
 
 /** A tab about the selected child. A view that keeps state about the child keys it by the child's id. */
 export function SelectedChildTab({ view: ChildView }: { view: ComponentType<ChildProps> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const child = useFamily().selectedChild;
   const navigation = useAppNavigation();
   if (child) return <ChildView child={child} />;
@@ -35,7 +35,7 @@ export function RoutedChild({
 }: {
   children: (child: ChildOverview) => ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { childId } = useRoute().params as { childId: string };
   const child = useFamily().children.find(({ id }) => id === childId);
   if (child) return draw(child);

@@ -1,10 +1,10 @@
 import type { GuideAction, WeeklyGuide } from '@sherbet/core/api/guides';
 import { ACTION_MARKS, type GuideSection } from '@sherbet/core/guide';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useActionMark } from '../../hooks/useWeeklyGuide';
+import { useKorean } from '../../locales/KoreanContext';
 import { SECTION_HUES } from '../../styles/tokens';
 import { AppText, ErrorText, Eyebrow, Heading, SoftText } from '../basics/AppText';
 import { Button } from '../basics/Button';
@@ -19,13 +19,14 @@ const ICONS: Record<GuideSection, IconName> = {
   relationships: 'people-outline',
 };
 
-interface ActionProps {
+interface ActionTitleProps {
   section: GuideSection;
-  action: GuideAction;
+  action: Pick<GuideAction, 'title' | 'minutes'>;
+  eyebrow: string;
 }
 
-export function ActionTitle({ section, action, eyebrow }: ActionProps & { eyebrow: string }): ReactNode {
-  const { t } = useTranslation();
+export function ActionTitle({ section, action, eyebrow }: ActionTitleProps): ReactNode {
+  const t = useKorean();
   const hue = SECTION_HUES[section];
   return (
     <View className="flex-row items-center gap-3">
@@ -52,16 +53,15 @@ function Labelled({ label, children }: { label: string; children: string }): Rea
   );
 }
 
-export function ActionCard({ guide, section, action }: ActionProps & { guide: WeeklyGuide }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const marking = useActionMark(guide, action.id);
-  const name = t(`guide.sections.${section}`);
-  const ask = (): void =>
-    navigation.popTo('Tabs', { screen: 'Counsel', params: { starter: t(`guide.starters.${section}`) } });
+/** All of the card that a mark leaves as it is. */
+const Advice = memo(function Advice({
+  section,
+  ...action
+}: Omit<GuideAction, 'mark'> & { section: GuideSection }): ReactNode {
+  const t = useKorean();
   return (
-    <Card>
-      <ActionTitle section={section} action={action} eyebrow={name} />
+    <>
+      <ActionTitle section={section} action={action} eyebrow={t(`guide.sections.${section}`)} />
       <Labelled label={t('guide.seen')}>{action.seen}</Labelled>
       <Inset>
         <AppText>{action.text}</AppText>
@@ -69,9 +69,32 @@ export function ActionCard({ guide, section, action }: ActionProps & { guide: We
         <AppText bold className="-mt-1.5">{`“${action.say}”`}</AppText>
       </Inset>
       <Labelled label={t('guide.why')}>{action.why}</Labelled>
+    </>
+  );
+});
+
+interface ActionCardProps extends Pick<WeeklyGuide, 'childId' | 'weekStart'> {
+  section: GuideSection;
+  action: GuideAction;
+}
+
+export const ActionCard = memo(function ActionCard({
+  childId,
+  weekStart,
+  section,
+  action: { mark, ...advice },
+}: ActionCardProps): ReactNode {
+  const t = useKorean();
+  const navigation = useAppNavigation();
+  const marking = useActionMark(childId, weekStart, advice.id);
+  const ask = (): void =>
+    navigation.popTo('Tabs', { screen: 'Counsel', params: { starter: t(`guide.starters.${section}`) } });
+  return (
+    <Card>
+      <Advice section={section} {...advice} />
       <Choices
-        label={t('guide.howDidItGo', { title: action.title })}
-        value={action.mark ?? undefined}
+        label={t('guide.howDidItGo', { title: advice.title })}
+        value={mark ?? undefined}
         onChange={marking.run}
         options={ACTION_MARKS.map((value) => ({ value, label: t(`guide.marks.${value}`) }))}
       />
@@ -79,10 +102,10 @@ export function ActionCard({ guide, section, action }: ActionProps & { guide: We
       <Button
         look="plain"
         icon="chatbubble-ellipses-outline"
-        label={t('guide.ask', { section: name })}
+        label={t('guide.ask', { section: t(`guide.sections.${section}`) })}
         onPress={ask}
         className="-my-2"
       />
     </Card>
   );
-}
+});

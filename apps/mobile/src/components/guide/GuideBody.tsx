@@ -2,9 +2,9 @@ import type { WeeklyGuide } from '@sherbet/core/api/guides';
 import { addDays, partsOf } from '@sherbet/core/calendar';
 import { formatDayRange, formatDayWithWeekday } from '@sherbet/core/dayText';
 import { GUIDE_SECTIONS } from '@sherbet/core/guide';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { MEASURE_HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
 import { AppText, Eyebrow, Heading, SoftText } from '../basics/AppText';
@@ -15,8 +15,8 @@ import { ActionCard } from './ActionCard';
 
 export const formatWeek = (weekStart: string): string => formatDayRange(weekStart, addDays(weekStart, 6));
 
-function RestsOn({ checkIns }: Pick<WeeklyGuide, 'checkIns'>): ReactNode {
-  const { t } = useTranslation();
+const RestsOn = memo(function RestsOn({ checkIns }: Pick<WeeklyGuide, 'checkIns'>): ReactNode {
+  const t = useKorean();
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-1">
       {[...checkIns].reverse().map((checkIn) => {
@@ -30,11 +30,11 @@ function RestsOn({ checkIns }: Pick<WeeklyGuide, 'checkIns'>): ReactNode {
       })}
     </View>
   );
-}
+});
 
 /** The week's summary and its four actions. `children` ends the summary card. */
 export function GuideBody({ guide, children }: PropsWithChildren<{ guide: WeeklyGuide }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { actions, care, checkIns, checkInCount } = guide;
   if (!actions) return null;
   return (
@@ -53,7 +53,12 @@ export function GuideBody({ guide, children }: PropsWithChildren<{ guide: Weekly
       </Card>
       {GUIDE_SECTIONS.map((section) => (
         <Soon key={section}>
-          <ActionCard guide={guide} section={section} action={actions[section]} />
+          <ActionCard
+            childId={guide.childId}
+            weekStart={guide.weekStart}
+            section={section}
+            action={actions[section]}
+          />
         </Soon>
       ))}
       <SoftText className="px-1">{t('guide.marksHint')}</SoftText>

@@ -1,7 +1,7 @@
 import { STAGE_LABELS } from '@sherbet/core/age';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStageGuide } from '../../hooks/useStageGuide';
+import { useKorean } from '../../locales/KoreanContext';
 import { HUES } from '../../styles/tokens';
 import { AdBanner } from '../AdBanner';
 import { Heading } from '../basics/AppText';
@@ -10,7 +10,7 @@ import type { ChildProps } from '../frame/childScreens';
 import { Byline, Paragraphs, RegenerateButton, WrittenText } from '../writing/WrittenText';
 
 export function StageGuideView({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { text: guide, ...progress } = useStageGuide(child.id);
   return (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useWeeklyGuide } from '../../hooks/useWeeklyGuide';
+import { useKorean } from '../../locales/KoreanContext';
 import { AdBanner } from '../AdBanner';
 import { Button } from '../basics/Button';
 import type { ChildProps } from '../frame/childScreens';
@@ -9,7 +9,7 @@ import { Byline, RegenerateButton, WrittenText } from '../writing/WrittenText';
 import { GuideBody } from './GuideBody';
 
 export function WeeklyGuideView({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const { guide, ...progress } = useWeeklyGuide(child);
   return (

@@ -4,8 +4,8 @@ import { AXIS_NOTES } from '@sherbet/core/content/axisNotes';
 import { answerLabel, itemsOf } from '@sherbet/core/forms';
 import { mayBeGrowthPoint, readProfile } from '@sherbet/core/profile';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { AXIS_HUES } from '../../styles/tokens';
 import { AppText, Eyebrow, SoftText } from '../basics/AppText';
 import { Inset } from '../basics/Card';
@@ -20,7 +20,7 @@ export function AxisSheet({
   set: SubmittedSet;
   onClose(): void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [note, hue, score] = [AXIS_NOTES[set.form][axis], AXIS_HUES[axis], set.scores[axis]];
   const { strengths, growthPoints } = readProfile(set.scores);
   const isQuiet = growthPoints.includes(axis) || (!strengths.includes(axis) && score < 50);

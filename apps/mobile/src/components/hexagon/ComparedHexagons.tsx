@@ -1,8 +1,8 @@
 import type { Scores } from '@sherbet/core/axes';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS } from '../../styles/tokens';
 import { AppText, SoftText } from '../basics/AppText';
 import { Hexagon, OVERLAY_DASH } from './Hexagon';
@@ -40,7 +40,7 @@ function LegendEntry({ name, isOverlay }: { name: string; isOverlay?: boolean })
 }
 
 export function ComparedHexagons({ first, second }: { first: Compared; second: Compared | null }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   return (
     <>
       <Hexagon scores={first.scores} name={first.name} overlay={second?.scores} overlayName={second?.name} />

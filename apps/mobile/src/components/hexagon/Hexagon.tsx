@@ -1,9 +1,9 @@
 import { AXES, type Axis, AXIS_LABELS, type Scores } from '@sherbet/core/axes';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Rect } from 'react-native-svg';
 import { useGrowIn } from '../../hooks/useGrowIn';
+import { useKorean } from '../../locales/KoreanContext';
 import { AXIS_HUES, COLOURS, COLUMN_WIDTH } from '../../styles/tokens';
 import { AppText } from '../basics/AppText';
 import { Tap } from '../basics/Tap';
@@ -45,7 +45,7 @@ function AxisLabel({ axis, value }: { axis: Axis; value: string }): ReactNode {
 /** The six axes on a fixed scale of 0 to 100. Labels are ordinary text, which a snapshot draws correctly. */
 export const Hexagon = memo(function Hexagon(props: HexagonProps): ReactNode {
   const { scores, overlay, name, overlayName = '', isStill, onAxisPress } = props;
-  const { t } = useTranslation();
+  const t = useKorean();
   const scale = useGrowIn(!isStill);
   const available = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
   const width = props.width ?? Math.min(available, 316);

@@ -2,8 +2,8 @@ import type { SubmittedSet } from '@sherbet/core/api/observations';
 import { type Axis, AXIS_LABELS } from '@sherbet/core/axes';
 import { readProfile, typeCaveat } from '@sherbet/core/profile';
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { AXIS_HUES } from '../../styles/tokens';
 import { SoftText } from '../basics/AppText';
 import { Notice, Pill } from '../basics/Card';
@@ -32,7 +32,7 @@ export const ProfileGraph = memo(function ProfileGraph({
   set: SubmittedSet;
   name: string;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [openAxis, setOpenAxis] = useState<Axis | null>(null);
   const { strengths, growthPoints, isEven } = readProfile(set.scores);
   const caveat = typeCaveat(set.scores);

@@ -1,13 +1,19 @@
 import { AXIS_LABELS } from '@sherbet/core/axes';
 import { axesOfType, type TypeKey } from '@sherbet/core/scoring';
 import { FLAVOURS, sherbetOf } from '@sherbet/core/sherbet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AXIS_HUES } from '../../styles/tokens';
 import { Scoop } from '../art/Scoop';
 import { Eyebrow, Heading, SoftText } from '../basics/AppText';
 
-export function SherbetTitle({ typeKey, isLarge }: { typeKey: TypeKey; isLarge?: boolean }): ReactNode {
+export const SherbetTitle = memo(function SherbetTitle({
+  typeKey,
+  isLarge,
+}: {
+  typeKey: TypeKey;
+  isLarge?: boolean;
+}): ReactNode {
   const { name, tagline } = sherbetOf(typeKey);
   const axes = axesOfType(typeKey);
   const align = isLarge ? 'text-center' : '';
@@ -27,4 +33,4 @@ export function SherbetTitle({ typeKey, isLarge }: { typeKey: TypeKey; isLarge?:
       </View>
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { answerLabel, type FormItem } from '@sherbet/core/forms';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useKorean } from '../../locales/KoreanContext';
 import { Heading, SoftText } from '../basics/AppText';
 import { Card, Notice } from '../basics/Card';
 import { LinkRow } from '../basics/Rows';
@@ -16,7 +16,7 @@ export const AnswerReview = memo(function AnswerReview({
   answers,
   onEdit,
 }: AnswerReviewProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   return (
     <>
       <Heading size="page">{t('check.reviewTitle')}</Heading>

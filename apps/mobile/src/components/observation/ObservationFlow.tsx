@@ -1,10 +1,11 @@
 import { itemsOf } from '@sherbet/core/forms';
 import { selectionAsync } from 'expo-haptics';
-import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { AnswerSheet } from '../../hooks/useAnswerSheet';
 import { useTask } from '../../hooks/useTask';
+import { useKorean } from '../../locales/KoreanContext';
 import { messageOf } from '../../services/failure';
 import { AppText, ErrorText } from '../basics/AppText';
 import { Button, TaskButton } from '../basics/Button';
@@ -27,7 +28,7 @@ interface ObservationFlowProps {
 }
 
 function Progress({ place, total }: { place: number; total: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   return (
     <View className="flex-row items-center gap-3">
       <View
@@ -53,7 +54,7 @@ export function ObservationFlow({
   onSubmitted,
   onPause,
 }: ObservationFlowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { form, answers } = sheet;
   const items = useMemo(() => itemsOf(form), [form]);
   const firstOpen = (except?: number): number => {
@@ -83,7 +84,7 @@ export function ObservationFlow({
     setProblem(await sheet.answer(slot, value, advance).then(() => null, messageOf));
     isStoring.current = false;
   };
-  const edit = useCallback((chosen: number) => isLocked || setPlace(chosen), [isLocked]);
+  const edit = useLatestCallback((chosen: number) => isLocked || setPlace(chosen));
   const submitting = useTask(() => sheet.submit().then(onSubmitted));
 
   if (place === INTRO) {

@@ -1,6 +1,7 @@
-import { ANSWER_LABELS, type FormItem } from '@sherbet/core/forms';
-import type { ReactNode } from 'react';
+import { ANSWER_LABELS, answerLabel, type FormItem } from '@sherbet/core/forms';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COLOURS } from '../../styles/tokens';
 import { AppText, Heading, SoftText } from '../basics/AppText';
@@ -15,6 +16,34 @@ interface StatementCardProps {
   onAnswer(value: number): void;
 }
 
+interface AnswerOptionProps extends Pick<StatementCardProps, 'onAnswer'> {
+  value: number;
+  isChosen: boolean;
+}
+
+const AnswerOption = memo(function AnswerOption({ value, isChosen, onAnswer }: AnswerOptionProps): ReactNode {
+  const [label, dot] = [answerLabel(value), 4 + value * 4];
+  return (
+    <Tap
+      role="radio"
+      aria-label={label}
+      aria-checked={isChosen}
+      onPress={() => onAnswer(value)}
+      className={`min-h-13 flex-row items-center gap-3 rounded-control border px-4 py-2 ${isChosen ? 'border-main bg-main' : 'border-frame bg-white'}`}
+    >
+      <View className="w-6 items-center">
+        <View
+          className={`rounded-full ${isChosen ? 'bg-white' : 'bg-mint-fill'}`}
+          style={{ width: dot, height: dot }}
+        />
+      </View>
+      <AppText bold={isChosen} colour={isChosen ? COLOURS.white : COLOURS.ink} className="flex-1">
+        {label}
+      </AppText>
+    </Tap>
+  );
+});
+
 /** The axis is not shown: knowing what a statement measures would colour the answer. */
 export function StatementCard({
   item,
@@ -24,6 +53,8 @@ export function StatementCard({
   onAnswer,
 }: StatementCardProps): ReactNode {
   useAnnouncement(item.text);
+  // The lock is kept here, so that the five options are not drawn again for each card.
+  const answerUnlessLocked = useLatestCallback((value: number) => isLocked || onAnswer(value));
   return (
     <>
       <Card>
@@ -34,32 +65,15 @@ export function StatementCard({
           <SoftText>{`${exampleLabel} ${item.example}`}</SoftText>
         </View>
       </Card>
-      <View role="radiogroup" aria-label={item.text} className="gap-2">
-        {ANSWER_LABELS.map((label, index) => {
-          const isChosen = answer === index + 1;
-          const dot = 8 + index * 4;
-          return (
-            <Tap
-              key={label}
-              role="radio"
-              aria-label={label}
-              aria-checked={isChosen}
-              disabled={isLocked}
-              onPress={() => onAnswer(index + 1)}
-              className={`min-h-13 flex-row items-center gap-3 rounded-control border px-4 py-2 ${isChosen ? 'border-main bg-main' : 'border-frame bg-white'}`}
-            >
-              <View className="w-6 items-center">
-                <View
-                  className={`rounded-full ${isChosen ? 'bg-white' : 'bg-mint-fill'}`}
-                  style={{ width: dot, height: dot }}
-                />
-              </View>
-              <AppText bold={isChosen} colour={isChosen ? COLOURS.white : COLOURS.ink} className="flex-1">
-                {label}
-              </AppText>
-            </Tap>
-          );
-        })}
+      <View role="radiogroup" aria-label={item.text} aria-disabled={isLocked} className="gap-2">
+        {ANSWER_LABELS.map((label, index) => (
+          <AnswerOption
+            key={label}
+            value={index + 1}
+            isChosen={answer === index + 1}
+            onAnswer={answerUnlessLocked}
+          />
+        ))}
       </View>
     </>
   );

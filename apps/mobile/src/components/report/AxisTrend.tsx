@@ -1,7 +1,7 @@
 import type { PastSet } from '@sherbet/core/api/observations';
 import { AXES, type Axis, AXIS_LABELS } from '@sherbet/core/axes';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useKorean } from '../../locales/KoreanContext';
 import { AXIS_HUES } from '../../styles/tokens';
 import { Heading } from '../basics/AppText';
 import { Card } from '../basics/Card';
@@ -11,7 +11,7 @@ import { formatObservedDay } from './TypeCard';
 
 /** One axis through every check. `sets` is newest first. */
 export function AxisTrend({ sets }: { sets: PastSet[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [axis, setAxis] = useState<Axis>('leadership');
   const [newest, oldest] = [sets[0], sets.at(-1)];
   if (!newest || !oldest || newest === oldest) return null;

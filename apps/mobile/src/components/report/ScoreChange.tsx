@@ -2,13 +2,13 @@ import type { PastSet } from '@sherbet/core/api/observations';
 import { AXIS_LABELS } from '@sherbet/core/axes';
 import { TRUSTED_GAP, trustedGaps } from '@sherbet/core/profile';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useKorean } from '../../locales/KoreanContext';
 import { AppText, SoftText } from '../basics/AppText';
 import { Inset } from '../basics/Card';
 
 /** Only changes large enough to trust are put into words. */
 export function ScoreChange({ earlier, newest }: { earlier: PastSet; newest: PastSet }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const changes = trustedGaps(earlier.scores, newest.scores);
   return (
     <Inset>

@@ -1,8 +1,8 @@
 import type { SubmittedSet } from '@sherbet/core/api/observations';
 import { sherbetOf } from '@sherbet/core/sherbet';
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS } from '../../styles/tokens';
 import { Scoop } from '../art/Scoop';
 import { AppText } from '../basics/AppText';
@@ -44,7 +44,7 @@ export function ShareCard({
   nickname: string | null;
   ref: Ref<View>;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { name, tagline } = sherbetOf(set.typeKey);
   return (
     <View

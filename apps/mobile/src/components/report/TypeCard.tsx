@@ -2,7 +2,7 @@ import { formatFullDay } from '@sherbet/core/dayText';
 import type { TypeKey } from '@sherbet/core/scoring';
 import { sherbetOf } from '@sherbet/core/sherbet';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useKorean } from '../../locales/KoreanContext';
 import { phoneDay } from '../../services/phoneClock';
 import { AppText, SoftText } from '../basics/AppText';
 import { Card, Inset } from '../basics/Card';
@@ -16,7 +16,7 @@ export function TypeCard({
   observedAt,
   children,
 }: PropsWithChildren<{ typeKey: TypeKey; observedAt: string }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   return (
     <Card>
       <SherbetTitle typeKey={typeKey} isLarge />

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useParentSession } from '../../contexts/ParentSessionContext';
 import { useOutbox, useParentStore } from '../../contexts/ParentStoreContext';
+import { useKorean } from '../../locales/KoreanContext';
 import { Eyebrow, SoftText } from '../basics/AppText';
 import { Card } from '../basics/Card';
 import { LinkRow } from '../basics/Rows';
@@ -10,7 +10,7 @@ import { ConfirmSheet, Sheet } from '../basics/Sheet';
 import { DeleteAccountSteps } from './DeleteAccountSteps';
 
 export function AccountCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [session, store] = [useParentSession(), useParentStore()];
   const { authProvider } = useFamily().parent;
   const unsent = useOutbox((entries) => entries.length);

@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useBilling } from '../../hooks/useBilling';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTask } from '../../hooks/useTask';
+import { useKorean } from '../../locales/KoreanContext';
 import { ErrorText, Eyebrow } from '../basics/AppText';
 import { Card, Notice } from '../basics/Card';
 import { LinkRow } from '../basics/Rows';
 import { OfflineNotice } from '../basics/States';
 
 export function AdRemovalCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { parent, service } = useFamily();
   const [billing, isOnline] = [useBilling(), useIsOnline()];
   const [outcome, setOutcome] = useState<string | null>(null);

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTask } from '../../hooks/useTask';
+import { useKorean } from '../../locales/KoreanContext';
 import { AppText, ErrorText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 
@@ -12,7 +12,7 @@ export function DeleteAccountSteps({
   onDelete(): Promise<void>;
   onCancel(): void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [isLastStep, setIsLastStep] = useState(false);
   const deleting = useTask(onDelete);
   const cancel = <Button look="soft" label={t('common.cancel')} onPress={onCancel} />;

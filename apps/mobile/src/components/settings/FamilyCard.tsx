@@ -1,16 +1,16 @@
 import { formatAge } from '@sherbet/core/age';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
+import { useKorean } from '../../locales/KoreanContext';
 import { Scoop } from '../art/Scoop';
 import { Eyebrow } from '../basics/AppText';
 import { Card } from '../basics/Card';
 import { LinkRow } from '../basics/Rows';
 
 export function FamilyCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { parent, children } = useFamily();
   const [navigation, today] = [useAppNavigation(), useToday()];
   return (

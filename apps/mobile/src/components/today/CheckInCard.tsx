@@ -2,11 +2,11 @@ import { addDays, type Day, daysEndingOn, WEEKDAY_LABELS, weekdayOf } from '@she
 import { BACKFILL_DAYS } from '@sherbet/core/checkIns';
 import { formatMonthDay } from '@sherbet/core/dayText';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOutbox } from '../../contexts/ParentStoreContext';
+import { useFamily } from '../../contexts/FamilyContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
+import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS } from '../../styles/tokens';
 import { Heading, SoftText } from '../basics/AppText';
 import { Button, IconButton } from '../basics/Button';
@@ -18,10 +18,10 @@ import type { ChildProps } from '../frame/childScreens';
 const SMALL_HOURS_END = 5;
 
 export function CheckInCard({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [navigation, today] = [useAppNavigation(), useToday()];
-  const isWaiting = useOutbox((entries) =>
-    entries.some(({ write, refusal }) => !refusal && write.kind === 'check_in' && write.childId === child.id),
+  const isWaiting = useFamily().waiting.some(
+    (effect) => effect.kind === 'day' && effect.childId === child.id,
   );
   const checkInOn = (date: Day): (typeof child.checkIns)[number] | undefined =>
     child.checkIns.find((one) => one.date === date);

@@ -1,7 +1,7 @@
 import { koreaWeek } from '@sherbet/core/calendar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKorean } from '../../locales/KoreanContext';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { Card, Inset } from '../basics/Card';
@@ -10,7 +10,7 @@ import type { ChildProps } from '../frame/childScreens';
 import { ActionTitle } from '../guide/ActionCard';
 
 export function MainActionCard({ child: { guide } }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const navigation = useAppNavigation();
   const openGuide = (): void => navigation.navigate('Tabs', { screen: 'Guide' });
   if (!guide?.actions || !guide.mainSection || guide.weekStart < koreaWeek(Date.now())) {

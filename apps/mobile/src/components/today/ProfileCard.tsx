@@ -1,8 +1,8 @@
 import { retakeReason } from '@sherbet/core/retake';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
+import { useKorean } from '../../locales/KoreanContext';
 import { Button } from '../basics/Button';
 import { Card, Inset } from '../basics/Card';
 import { LinkRow } from '../basics/Rows';
@@ -13,7 +13,7 @@ import { SherbetTitle } from '../hexagon/SherbetTitle';
 import { ObservationPrompt } from '../observation/ObservationPrompt';
 
 export function ProfileCard({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const [navigation, today] = [useAppNavigation(), useToday()];
   const { id: childId, latestSet: set } = child;
   if (!set) {

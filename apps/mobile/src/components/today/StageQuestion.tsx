@@ -1,9 +1,9 @@
 import { type SchoolStage, STAGE_LABELS, suggestStage } from '@sherbet/core/age';
 import { koreaDay } from '@sherbet/core/calendar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useChildChanges } from '../../hooks/useChildChanges';
 import { useTask } from '../../hooks/useTask';
+import { useKorean } from '../../locales/KoreanContext';
 import { HUES } from '../../styles/tokens';
 import { AppText, ErrorText } from '../basics/AppText';
 import { Button } from '../basics/Button';
@@ -12,7 +12,7 @@ import type { ChildProps } from '../frame/childScreens';
 
 /** Asks about the parent's own choice of stage once the suggestion has moved past it. */
 export function StageQuestion({ child }: ChildProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { change } = useChildChanges();
   const choosing = useTask((schoolStage: SchoolStage) => change(child.id, { schoolStage }));
   const { schoolStage: own, stageChosenOver } = child;

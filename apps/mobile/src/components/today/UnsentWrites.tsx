@@ -1,10 +1,10 @@
 import { formatMonthDay } from '@sherbet/core/dayText';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFamily } from '../../contexts/FamilyContext';
-import { useOutbox, useParentStore } from '../../contexts/ParentStoreContext';
+import { useParentStore } from '../../contexts/ParentStoreContext';
 import { useTask } from '../../hooks/useTask';
+import { useKorean } from '../../locales/KoreanContext';
 import type { OutboxEntry } from '../../services/outbox';
 import { childOf } from '../../services/queuedWrites';
 import { COLOURS } from '../../styles/tokens';
@@ -13,7 +13,7 @@ import { Button } from '../basics/Button';
 import { Inset } from '../basics/Card';
 
 function RefusedWrite({ entry: { key, write, refusal } }: { entry: OutboxEntry }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const { outbox } = useParentStore();
   const child = useFamily().children.find(({ id }) => id === childOf(write));
   const resending = useTask(() => outbox.resend(key));
@@ -48,8 +48,5 @@ function RefusedWrite({ entry: { key, write, refusal } }: { entry: OutboxEntry }
 
 /** Writes that the server turned down stay here, with the reason, until the parent decides. */
 export function UnsentWrites(): ReactNode {
-  const entries = useOutbox((all) => all);
-  return entries
-    .filter(({ refusal }) => refusal)
-    .map((entry) => <RefusedWrite key={entry.key} entry={entry} />);
+  return useFamily().refused.map((entry) => <RefusedWrite key={entry.key} entry={entry} />);
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKorean } from '../../locales/KoreanContext';
 import { COLUMN_WIDTH, HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
 import { Scoop } from '../art/Scoop';
@@ -19,7 +19,7 @@ const EXAMPLE = {
 const PAGES = ['scoop', 'hexagon', 'evenings'] as const;
 
 function Figure({ page }: { page: (typeof PAGES)[number] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   if (page === 'scoop') return <Scoop typeKey="creativity_empathy" size={190} />;
   if (page === 'hexagon') return <Hexagon isStill scores={EXAMPLE} name={t('welcome.example')} width={236} />;
   return (
@@ -32,7 +32,7 @@ function Figure({ page }: { page: (typeof PAGES)[number] }): ReactNode {
 }
 
 export function IntroPages({ onDone }: { onDone(): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const pager = useRef<ScrollView>(null);
   const [place, setPlace] = useState(0);

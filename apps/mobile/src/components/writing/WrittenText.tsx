@@ -1,28 +1,28 @@
 import type { Writer } from '@sherbet/core/api/fields';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { TextProgress } from '../../hooks/useWrittenText';
+import { useKorean } from '../../locales/KoreanContext';
 import { AppText, SoftText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { Notice } from '../basics/Card';
 import { OfflineNotice, RetryNotice, Skeleton } from '../basics/States';
 
-export function Paragraphs({ text }: { text: string }): ReactNode {
+export const Paragraphs = memo(function Paragraphs({ text }: { text: string }): ReactNode {
   return text.split('\n\n').map((paragraph, index) => <AppText key={index}>{paragraph}</AppText>);
-}
+});
 
 /** Ends every screen of generated text. */
-export function Byline({ writer }: { writer: Writer | null | undefined }): ReactNode {
-  const { t } = useTranslation();
+export const Byline = memo(function Byline({ writer }: { writer: Writer | null | undefined }): ReactNode {
+  const t = useKorean();
   return (
     <View className="gap-1 px-1">
       {writer && <SoftText size="caption">{t(`writing.by.${writer}`)}</SoftText>}
       <SoftText size="caption">{t('disclaimerLine')}</SoftText>
     </View>
   );
-}
+});
 
 interface WrittenTextProps extends PropsWithChildren {
   progress: TextProgress;
@@ -31,7 +31,7 @@ interface WrittenTextProps extends PropsWithChildren {
 }
 
 export function WrittenText({ progress, hasText, children }: WrittenTextProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const isOnline = useIsOnline();
   const { isWriting, isHeld, error, retry } = progress;
   return (
@@ -51,7 +51,7 @@ export function WrittenText({ progress, hasText, children }: WrittenTextProps): 
 }
 
 export function RegenerateButton({ progress, label }: { progress: TextProgress; label?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useKorean();
   const isOnline = useIsOnline();
   return (
     <Button
