@@ -5,7 +5,7 @@ import { COLOURS, RADII, TEXT_SIZES } from './src/styles/tokens';
 const mapValues = <T>(values: Record<string, number>, convert: (value: number) => T): Record<string, T> =>
   Object.fromEntries(Object.entries(values).map(([name, value]) => [name, convert(value)]));
 
-const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 16, 20, 24];
+const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 9, 11, 12, 13, 14, 20, 24];
 
 export default {
   content: ['./App.tsx', './src/**/*.tsx'],

@@ -121,6 +121,21 @@ describe('saving', () => {
     expect(drawn('safety-banner')).toHaveLength(1);
     expect(drawn('ad-banner')).toHaveLength(0);
   });
+
+  it('keeps the banner when the worrying note is the other phone’s', async () => {
+    const { api, childId } = await launchWith(HANEUL);
+    const stored = api.account.saveCheckIn(childId, '2027-01-06', { mood: 3, energy: 3, sleep: 3 });
+    Object.assign(stored, { otherNotes: [SELF_HARM], safetyFlag: true });
+    await restart(api);
+    expect(drawn('safety-banner')).toHaveLength(1);
+  });
+
+  it('is not offered in the calendar for a day before the birth', async () => {
+    await launchWith({ nickname: '새봄', birthDate: '2027-01-05' });
+    await tap('지난 기록 보기');
+    expect(control(/^1월 4일 월요일, /)).toBeDisabled();
+    expect(control(/^1월 5일 화요일, /)).toBeEnabled();
+  });
 });
 
 describe('a refused entry', () => {

@@ -50,8 +50,8 @@ describe('a screen that cannot be drawn', () => {
   });
 
   it('has a way back', async () => {
-    const { api } = await signedInFamily(HANEUL);
-    api.account.home().children[0].report.sections = {};
+    const { api, childId } = await signedInFamily(HANEUL);
+    api.account.childTexts(childId).report.sections = {};
     await launch(api);
     await tap('리포트 보기');
     expect(BROKEN).toBeShown();

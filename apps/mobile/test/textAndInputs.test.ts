@@ -78,7 +78,7 @@ it('has inputs only on the screens tried above', () => {
 });
 
 it('draws text, inputs and keyboard room in one place each', () => {
-  expect(filesMatching('src', /\s<(Animated\.)?Text\b/)).toEqual(['AppText.tsx']);
+  expect(filesMatching('src', /\s<(Animated\.)?Text\b/)).toEqual(['AppText.tsx', 'Icon.tsx']);
   expect(filesMatching('src', /<TextInput\s/)).toEqual(['Fields.tsx']);
   expect(filesMatching('src', /<KeyboardAvoidingView\b/)).toEqual(['Page.tsx']);
 });

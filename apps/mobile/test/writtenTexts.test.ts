@@ -83,7 +83,7 @@ describe('the report', () => {
   it('shows the hexagon while its text is written, and a retry when polling fails', async () => {
     const { api } = await openWhilePending(['리포트 보기']);
     expect(drawn('hexagon-shape')).toHaveLength(1);
-    api.failures.report = unreachable();
+    api.failures.home = unreachable();
     await finishWriting(api, 'ready');
     expect(/^서버에 연결하지 못했어요/).toBeShown();
     api.failures = {};

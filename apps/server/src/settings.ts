@@ -4,7 +4,7 @@ import { type Banner, bannerSchema } from '@sherbet/core/api/account';
 import { z } from 'zod';
 import { StartupError } from './startupError';
 
-export const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
+const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
 
 export interface ModelSettings {
   url: string;

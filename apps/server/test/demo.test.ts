@@ -16,6 +16,7 @@ beforeAll(async () => {
 it('gives the stand-in user a toddler, a seven-year-old and a fourteen-year-old, ready to read', async () => {
   const { children } = await read('/home');
   expect(children.map(({ birthDate }) => ageInYears(birthDate, TODAY))).toEqual([2, 7, 14]);
+  for (const child of children) Object.assign(child, await read(`/children/${child.id}/texts`));
   const ready = { status: 'ready' };
   expect(children).toMatchObject(Array(3).fill({ typeKey: expect.any(String), report: ready, guide: ready }));
   expect(children.flatMap(({ guide }) => guide.signals)).not.toEqual([]);

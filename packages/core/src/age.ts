@@ -15,7 +15,7 @@ export const STAGE_LABELS: Record<SchoolStage, string> = {
 export const OBSERVED_BANDS = ['toddler', 'preschooler', 'schoolchild', 'teen'] as const;
 export type ObservedBand = (typeof OBSERVED_BANDS)[number];
 
-export const OLDEST_AGE = 19;
+const OLDEST_AGE = 19;
 const FIRST_OBSERVED_MONTH = 24;
 
 export function ageInMonths(birthDate: Day, today: Day): number {
@@ -31,6 +31,9 @@ export const ageInYears = (birthDate: Day, today: Day): number =>
 /** The age that advice is chosen for: a child who turns 20 keeps getting the oldest. */
 export const adviceAge = (birthDate: Day, today: Day): number =>
   Math.min(ageInYears(birthDate, today), OLDEST_AGE);
+
+/** Too young for an observation form. */
+export const isInfant = (years: number): boolean => years * 12 < FIRST_OBSERVED_MONTH;
 
 export function formatAge(birthDate: Day, today: Day): string {
   const months = ageInMonths(birthDate, today);

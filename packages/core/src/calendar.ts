@@ -5,7 +5,7 @@ export const KOREA_OFFSET_MINUTES = 540;
 export const WEEKDAY_LABELS = ['월', '화', '수', '목', '금', '토', '일'] as const;
 
 const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 /** From 1 March of year 0 to 1 January 1970. */
 const DAYS_BEFORE_EPOCH = 719_468;
 

@@ -1,4 +1,4 @@
-import { type Day, isDay, partsOf, toDay, WEEKDAY_LABELS, weekdayOf } from './calendar';
+import { addDays, type Day, isDay, partsOf, toDay, WEEKDAY_LABELS, weekdayOf } from './calendar';
 
 const SEPARATED = /^(\d{4})\s*[-./년\s]\s*(\d{1,2})\s*[-./월\s]\s*(\d{1,2})\s*[.일]?$/;
 const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
@@ -22,6 +22,8 @@ export const formatFullDay = (day: Day): string => `${partsOf(day).year}년 ${fo
 export const formatWeekday = (weekday: number): string => `${WEEKDAY_LABELS[weekday] ?? ''}요일`;
 export const formatDayWithWeekday = (day: Day): string =>
   `${formatMonthDay(day)} ${formatWeekday(weekdayOf(day))}`;
+
+export const formatWeek = (monday: Day): string => formatDayRange(monday, addDays(monday, 6));
 
 export const formatDayRange = (first: Day, last: Day): string =>
   first === last ? formatMonthDay(first) : `${formatMonthDay(first)}~${formatMonthDay(last)}`;

@@ -51,7 +51,7 @@ export const trustedGaps = (from: Scores, to: Scores): AxisGap[] =>
     .filter(({ points }) => Math.abs(points) >= TRUSTED_GAP)
     .sort((a, b) => Math.abs(b.points) - Math.abs(a.points));
 
-export const listAxes = (axes: readonly Axis[]): string => axes.map((axis) => AXIS_LABELS[axis]).join(', ');
+const listAxes = (axes: readonly Axis[]): string => axes.map((axis) => AXIS_LABELS[axis]).join(', ');
 
 /** The caveat that goes with a type, or null when the two leaders stand clear. */
 export function typeCaveat(scores: Scores): string | null {

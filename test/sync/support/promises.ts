@@ -110,7 +110,10 @@ const whatParentsEnter = ({ children }: any) =>
 
 /** Holds the end of a story against all that the app promises about a parent's entries. */
 export async function checkPromises(story: Story) {
-  const home = (await story.children[0].parent.call('GET', '/home')).body;
+  const { call } = story.children[0].parent;
+  const home = (await call('GET', '/home')).body;
+  for (const child of home.children)
+    Object.assign(child, (await call('GET', `/children/${child.id}/texts`)).body);
   const living = story.children.map(({ id }) => id).filter((id) => !story.deleted.has(id));
   expect(
     home.children.map(({ id }: any) => id),

@@ -1,4 +1,4 @@
-import { weekdayOf } from '@sherbet/core/calendar';
+import { daysBetween } from '@sherbet/core/calendar';
 import { memo, type ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { useFamily } from '../contexts/FamilyContext';
@@ -10,12 +10,12 @@ import { COLOURS } from '../styles/tokens';
 import { Pill } from './basics/Card';
 import { LinkRow } from './basics/Rows';
 
-/** From the operator's list by the day of the week, never by anything about a child. */
+/** From the operator's list in daily turns, never by anything about a child. */
 export const AdBanner = memo(function AdBanner(): ReactNode {
   const t = useKorean();
   const { parent, service } = useFamily();
   const [navigation, today, billing] = [useAppNavigation(), useToday(), useBilling()];
-  const listed = service.banners[weekdayOf(today) % service.banners.length];
+  const listed = service.banners[daysBetween('2000-01-03', today) % service.banners.length];
   if (parent.adFree || (!listed && !billing)) return null;
   return (
     <View testID="ad-banner" className="rounded-control border border-grid px-3 py-1">

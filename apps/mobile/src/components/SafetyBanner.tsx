@@ -1,4 +1,4 @@
-import { HELP_LINES, type HelpNumber, helpNumbersFor } from '@sherbet/core/helpLines';
+import { type HelpLine, helpLinesFor } from '@sherbet/core/helpLines';
 import type { Concern } from '@sherbet/core/safety/concerns';
 import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
@@ -10,11 +10,9 @@ import { Icon } from './basics/Icon';
 import { Tap } from './basics/Tap';
 
 /** On a device that cannot call, the number is still there to read. */
-export const dial = (number: HelpNumber): void =>
-  void Linking.openURL(`tel:${number}`).catch(() => undefined);
+export const dial = (number: string): void => void Linking.openURL(`tel:${number}`).catch(() => undefined);
 
-function CallButton({ number }: { number: HelpNumber }): ReactNode {
-  const { name } = HELP_LINES[number];
+function CallButton({ number, name }: HelpLine): ReactNode {
   return (
     <Tap
       role="link"
@@ -38,7 +36,7 @@ function CallButton({ number }: { number: HelpNumber }): ReactNode {
 export function SafetyBanner({ concerns, text }: { concerns: readonly Concern[]; text?: string }): ReactNode {
   const t = useKorean();
   useAnnouncement(t('safety.title'));
-  const numbers = helpNumbersFor(concerns);
+  const lines = helpLinesFor(concerns);
   return (
     <View
       role="alert"
@@ -51,11 +49,13 @@ export function SafetyBanner({ concerns, text }: { concerns: readonly Concern[];
       </AppText>
       {text && <AppText size="small">{text}</AppText>}
       <View className="flex-row flex-wrap gap-1.5">
-        {numbers.map((number) => (
-          <CallButton key={number} number={number} />
+        {lines.map((line) => (
+          <CallButton key={line.number} {...line} />
         ))}
       </View>
-      {numbers.includes('1388') && <AppText size="caption">{t('safety.areaCode')}</AppText>}
+      {lines.some(({ number }) => number === '1388') && (
+        <AppText size="caption">{t('safety.areaCode')}</AppText>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { Insight, InsightKind } from '@sherbet/core/api/insights';
 import { useIsWaiting } from './useIsWaiting';
-import { type TextProgress, useWrittenText } from './useWrittenText';
+import type { TextProgress } from './useTextProgress';
+import { useWrittenText } from './useWrittenText';
 
 export function useInsight(
   kind: InsightKind,

@@ -1,6 +1,7 @@
 import type { StageGuide } from '@sherbet/core/api/guides';
 import { useIsWaiting } from './useIsWaiting';
-import { type TextProgress, useWrittenText } from './useWrittenText';
+import type { TextProgress } from './useTextProgress';
+import { useWrittenText } from './useWrittenText';
 
 export const useStageGuide = (childId: string): TextProgress & { text: StageGuide | undefined } =>
   useWrittenText({

@@ -1,23 +1,16 @@
-import type { PastGuide, WeeklyGuide } from '@sherbet/core/api/guides';
+import type { WeeklyGuide } from '@sherbet/core/api/guides';
 import type { ChildOverview } from '@sherbet/core/api/home';
 import type { Day } from '@sherbet/core/calendar';
 import type { ActionMark } from '@sherbet/core/guide';
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useFamily } from '../contexts/FamilyContext';
 import { useParentStore } from '../contexts/ParentStoreContext';
-import { PAGE_SIZES } from '../services/backend';
 import { onGuide } from '../services/effects';
 import { editStamp } from '../services/phoneClock';
 import { useIsWaiting } from './useIsWaiting';
 import { type Task, useTask } from './useTask';
-import { type TextProgress, useWrittenText } from './useWrittenText';
+import type { TextProgress } from './useTextProgress';
+import { useWrittenText } from './useWrittenText';
 
 /** No guide is asked for while this child's check-ins still wait on the phone. */
 export function useWeeklyGuide(child: ChildOverview): TextProgress & { guide: WeeklyGuide | null } {
@@ -40,29 +33,6 @@ export function useWeeklyGuide(child: ChildOverview): TextProgress & { guide: We
   const newest = text && text.weekStart >= (child.guide?.weekStart ?? '') ? text : child.guide;
   const isWriting = progress.isWriting && !(text === undefined && newest?.status === 'ready');
   return { ...progress, isWriting, guide: newest && effects.reduce(onGuide, newest) };
-}
-
-export function usePastGuide(
-  childId: string,
-  weekStart: Day,
-): { guide: WeeklyGuide | undefined; query: UseQueryResult } {
-  const store = useParentStore();
-  const effects = useFamily().waiting;
-  const query = useQuery({
-    queryKey: ['guide', childId, weekStart],
-    queryFn: () => store.read((api) => api.pastGuide(childId, weekStart)),
-  });
-  return { guide: query.data && effects.reduce(onGuide, query.data), query };
-}
-
-export function usePastGuides(childId: string): UseInfiniteQueryResult<InfiniteData<PastGuide[]>> {
-  const { api } = useParentStore();
-  return useInfiniteQuery({
-    queryKey: ['past-guides', childId],
-    queryFn: ({ pageParam }) => api.pastGuides(childId, pageParam ?? undefined),
-    initialPageParam: null as Day | null,
-    getNextPageParam: (page) => (page.length < PAGE_SIZES.pastGuides ? null : page.at(-1)?.weekStart),
-  });
 }
 
 export function useActionMark(childId: string, weekStart: Day, actionId: string): Task<[ActionMark]> {

@@ -1,24 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { TextStatus } from '@sherbet/core/api/fields';
 import { type QueryKey, useQuery } from '@tanstack/react-query';
-import { t } from 'i18next';
 import { useParentStore } from '../contexts/ParentStoreContext';
 import type { ParentApi } from '../services/backend';
-import { messageOf } from '../services/failure';
 import { useIsOnline } from './useIsOnline';
-import { useTask } from './useTask';
-
-/** The built-in writer is done in moments; a model takes many seconds. */
-const POLL_MS = { first: 250, later: 1500, quickPolls: 4 };
-
-export interface TextProgress {
-  isWriting: boolean;
-  /** Its inputs are still in this phone's queue. */
-  isHeld: boolean;
-  error: string | null;
-  retry(): void;
-  regenerate(): void;
-}
+import { type TextProgress, usePollDelay, useTextProgress } from './useTextProgress';
 
 interface TextRequest<Text> {
   queryKey: QueryKey;
@@ -35,34 +21,21 @@ export function useWrittenText<Text extends { status: TextStatus }>({
   isHeld,
 }: TextRequest<Text>): TextProgress & { text: Text | undefined } {
   const store = useParentStore();
-  const [isOnline, isFocused] = [useIsOnline(), useIsFocused()];
-  const isEnabled = isOnline && isFocused && !isHeld;
+  const [isOnline, isFocused, pollDelay] = [useIsOnline(), useIsFocused(), usePollDelay()];
   const query = useQuery({
     queryKey,
     queryFn: () => store.read((api) => load(api, store.queries.getQueryData<Text>(queryKey))),
-    enabled: isEnabled,
+    enabled: isOnline && isFocused && !isHeld,
     staleTime: 0,
-    refetchInterval: ({ state }) =>
-      state.data?.status === 'pending' &&
-      state.status !== 'error' &&
-      (state.dataUpdateCount <= POLL_MS.quickPolls ? POLL_MS.first : POLL_MS.later),
+    refetchInterval: ({ state }) => pollDelay(state.data?.status === 'pending' && state.status !== 'error'),
   });
-  const renewal = useTask(async () => {
-    const pending = await renew(store.api);
-    await store.queries.cancelQueries({ queryKey });
-    store.queries.setQueryData(queryKey, pending);
+  const progress = useTextProgress({
+    ...{ status: query.data?.status, isHeld, query },
+    async renew() {
+      const pending = await renew(store.api);
+      await store.queries.cancelQueries({ queryKey });
+      store.queries.setQueryData(queryKey, pending);
+    },
   });
-
-  const { data: text } = query;
-  const isAwaited = !text || text.status === 'pending';
-  const loadError = query.error && isAwaited && !query.isFetching ? messageOf(query.error) : null;
-  const error = renewal.error ?? loadError ?? (text?.status === 'failed' ? t('writing.failed') : null);
-  return {
-    text,
-    isHeld,
-    isWriting: renewal.isBusy || (isEnabled && isAwaited && !loadError),
-    error: renewal.isBusy ? null : error,
-    retry: loadError && !renewal.error ? () => void query.refetch() : () => renewal.run(),
-    regenerate: () => renewal.run(),
-  };
+  return { ...progress, text: query.data };
 }

@@ -41,6 +41,7 @@ function CheckInHistory({ child }: ChildProps): ReactNode {
         <MonthCalendar
           month={month}
           today={today}
+          birthDate={child.birthDate}
           byDate={byDate}
           onMonthChange={setMonth}
           onDayPress={openDay}

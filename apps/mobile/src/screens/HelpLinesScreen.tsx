@@ -1,4 +1,4 @@
-import { HELP_LINES, HELP_LINES_AS_OF, type HelpNumber } from '@sherbet/core/helpLines';
+import { HELP_LINES, HELP_LINES_AS_OF } from '@sherbet/core/helpLines';
 import type { ReactNode } from 'react';
 import { AppText, SoftText } from '../components/basics/AppText';
 import { Card } from '../components/basics/Card';
@@ -7,28 +7,17 @@ import { StackPage } from '../components/frame/StackPage';
 import { dial } from '../components/SafetyBanner';
 import { useKorean } from '../locales/KoreanContext';
 
-const MOST_URGENT_FIRST: HelpNumber[] = [
-  '112',
-  '119',
-  '109',
-  '1577-0199',
-  '1388',
-  '1366',
-  '117',
-  '1577-4206',
-];
-
 export function HelpLinesScreen(): ReactNode {
   const t = useKorean();
   return (
     <StackPage title={t('safety.link')}>
       <AppText>{t('safety.linesLead')}</AppText>
       <Card>
-        {MOST_URGENT_FIRST.map((number) => (
+        {HELP_LINES.map(({ number, name, note }) => (
           <LinkRow
             key={number}
-            label={`${HELP_LINES[number].name} ${number}`}
-            detail={HELP_LINES[number].note}
+            label={`${name} ${number}`}
+            detail={note}
             endIcon="call"
             onPress={() => dial(number)}
           />

@@ -5,7 +5,7 @@ import { StackPage } from '../components/frame/StackPage';
 import { GuideBody } from '../components/guide/GuideBody';
 import { Byline } from '../components/writing/WrittenText';
 import type { ScreenProps } from '../hooks/useAppNavigation';
-import { usePastGuide } from '../hooks/useWeeklyGuide';
+import { usePastGuide } from '../hooks/usePastGuides';
 import { useKorean } from '../locales/KoreanContext';
 
 export function PastGuideScreen({ route: { params } }: ScreenProps<'PastGuide'>): ReactNode {

@@ -1,3 +1,4 @@
+import { formatWeek } from '@sherbet/core/dayText';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,9 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LinkRow } from '../components/basics/Rows';
 import { EmptyState, NotLoaded } from '../components/basics/States';
 import { StackHeader } from '../components/frame/StackPage';
-import { formatWeek } from '../components/guide/GuideBody';
 import type { ScreenProps } from '../hooks/useAppNavigation';
-import { usePastGuides } from '../hooks/useWeeklyGuide';
+import { usePastGuides } from '../hooks/usePastGuides';
 import { useKorean } from '../locales/KoreanContext';
 
 export function PastGuidesScreen({ navigation, route: { params } }: ScreenProps<'PastGuides'>): ReactNode {

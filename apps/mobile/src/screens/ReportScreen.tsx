@@ -10,11 +10,12 @@ import { StackPage } from '../components/frame/StackPage';
 import { ProfileGraph } from '../components/hexagon/ProfileGraph';
 import { ObservationPrompt } from '../components/observation/ObservationPrompt';
 import { ReportSections } from '../components/report/ReportSections';
-import { formatObservedDay, TypeCard } from '../components/report/TypeCard';
+import { TypeCard } from '../components/report/TypeCard';
 import { Byline, RegenerateButton, WrittenText } from '../components/writing/WrittenText';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useLatestReport } from '../hooks/useLatestReport';
 import { useKorean } from '../locales/KoreanContext';
+import { formatObservedDay } from '../services/phoneClock';
 
 function ReportText({ child }: ChildProps): ReactNode {
   const t = useKorean();

@@ -12,10 +12,10 @@ import { StackPage } from '../components/frame/StackPage';
 import { type Compared, ComparedHexagons } from '../components/hexagon/ComparedHexagons';
 import { AxisTrend } from '../components/report/AxisTrend';
 import { ScoreChange } from '../components/report/ScoreChange';
-import { formatObservedDay } from '../components/report/TypeCard';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { usePastSets } from '../hooks/usePastResults';
 import { useKorean } from '../locales/KoreanContext';
+import { formatObservedDay } from '../services/phoneClock';
 
 const dated = ({ submittedAt, scores }: PastSet): Compared => ({
   name: formatObservedDay(submittedAt),

@@ -12,7 +12,7 @@ import type { CheckIn, CheckInInput, CheckInRemoval } from '@sherbet/core/api/ch
 import type { Child, ChildChanges, ChildInput } from '@sherbet/core/api/children';
 import type { Done } from '@sherbet/core/api/fields';
 import type { MarkInput, PastGuide, StageGuide, WeeklyGuide } from '@sherbet/core/api/guides';
-import type { Home } from '@sherbet/core/api/home';
+import type { ChildTexts, HomeSummary } from '@sherbet/core/api/home';
 import type { Insight, InsightInput } from '@sherbet/core/api/insights';
 import type { ObservationInput, ObservationSet, PastSet } from '@sherbet/core/api/observations';
 import type { StandInReceipt, StoreTransaction } from '@sherbet/core/api/purchases';
@@ -22,11 +22,12 @@ import type { AxiosRequestConfig } from 'axios';
 import { Failure, unreachable } from './failure';
 import type { Send } from './httpClient';
 
-export const PAGE_SIZES = { checkIns: 100, chat: 40, pastGuides: 26 };
+export const PAGE_SIZES = { checkIns: 100, chat: 40 };
 
 /** Every call that a signed-in parent can make. */
 export interface ParentApi {
-  home(): Promise<Home>;
+  home(): Promise<HomeSummary>;
+  childTexts(childId: string): Promise<ChildTexts>;
   saveConsents(consents: Consents): Promise<Parent>;
   changeParent(input: ParentInput): Promise<Parent>;
   addChild(input: ChildInput): Promise<Child>;
@@ -86,11 +87,12 @@ function parentApi(send: <Reply>(request: AxiosRequestConfig) => Promise<Reply>)
     holding('done', sender('DELETE')<Done>(url, data));
   const child = (id: string, path = ''): string => `/children/${id}${path}`;
   return {
-    home: () => holding('children', get<Home>('/home')),
-    saveConsents: (consents) => put('/me/consents', consents),
+    home: () => holding('children', get<HomeSummary>('/home')),
+    childTexts: (id) => holding('report', get<ChildTexts>(child(id, '/texts'))),
+    saveConsents: (consents) => holding('adFree', put<Parent>('/me/consents', consents)),
     changeParent: (input) => holding('adFree', patch<Parent>('/me', input)),
-    addChild: (input) => post('/children', input),
-    changeChild: (id, changes) => patch(child(id), changes),
+    addChild: (input) => holding('birthDate', post<Child>('/children', input)),
+    changeChild: (id, changes) => holding('birthDate', patch<Child>(child(id), changes)),
     removeChild: (id) => remove(child(id)),
     saveSet: (id, setId, input) =>
       holding('answers', put<ObservationSet>(child(id, `/observations/${setId}`), input)),
@@ -102,7 +104,7 @@ function parentApi(send: <Reply>(request: AxiosRequestConfig) => Promise<Reply>)
     checkIns: (id, before) => get(child(id, '/check-ins'), { before, limit: PAGE_SIZES.checkIns }),
     weeklyGuide: (id) => get(child(id, '/weekly-guide')),
     refreshGuide: (id) => post(child(id, '/weekly-guide')),
-    pastGuides: (id, before) => get(child(id, '/weekly-guides'), { before, limit: PAGE_SIZES.pastGuides }),
+    pastGuides: (id, before) => get(child(id, '/weekly-guides'), { before }),
     pastGuide: (id, weekStart) => get(child(id, `/weekly-guides/${weekStart}`)),
     markAction: (id, weekStart, actionId, input) =>
       holding('done', put<Done>(child(id, `/weekly-guides/${weekStart}/marks/${actionId}`), input)),

@@ -59,10 +59,8 @@ export function onHome(home: Home, effect: Effect): Home {
   if (effect.kind === 'parent') return { ...home, parent: { ...home.parent, ...effect.changes } };
   return withChild(home, effect.childId, (child) => {
     if (effect.kind === 'set') return withSet(child, effect.set);
-    return {
-      ...child,
-      checkIns: onCheckIns(child.checkIns, child.id, effect),
-      guide: child.guide && onGuide(child.guide, effect),
-    };
+    if (effect.kind === 'day') return { ...child, checkIns: onCheckIns(child.checkIns, child.id, effect) };
+    // The server keeps a later mark from another phone in place of this one, which its tag would not show.
+    return { ...child, guide: child.guide && onGuide(child.guide, effect), textsTag: undefined };
   });
 }

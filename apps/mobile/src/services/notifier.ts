@@ -1,5 +1,6 @@
 import { addDays, type Day } from '@sherbet/core/calendar';
 import { t } from 'i18next';
+import { Turns } from './turns';
 
 /** Reminders are dated, so that one can be skipped. They run this far ahead of the last launch; iOS holds 64. */
 const DAYS_AHEAD = 28;
@@ -37,13 +38,11 @@ export interface Notifier {
 /** The texts name no child, since they show on the lock screen. */
 export function createNotifier(alarms: Alarms): Notifier {
   const calls: string[] = [];
-  let queue: Promise<unknown> = Promise.resolve();
+  const turns = new Turns();
   // In turn, or a cancellation could be overtaken by reminders still being set.
   const inTurn = <Result>(name: string, step: () => Promise<Result>): Promise<Result> => {
     calls.push(name);
-    const done = queue.then(step);
-    queue = done.catch(() => undefined);
-    return done;
+    return turns.take(step);
   };
 
   return {

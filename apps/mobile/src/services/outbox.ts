@@ -1,6 +1,7 @@
 import { Failure, notStored } from './failure';
 import { type QueuedWrite, supersedes } from './queuedWrites';
 import { keysUnder, pack, type PhoneStorage, readUnder, unpack } from './storage';
+import { Turns } from './turns';
 import { Watched } from './watched';
 
 const BACKOFF_MS = { first: 1000, longest: 30_000 };
@@ -27,7 +28,7 @@ export class Outbox {
   private failures = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private replaying: Promise<void> | null = null;
-  private storing: Promise<unknown> = Promise.resolve();
+  private readonly storing = new Turns();
 
   constructor(
     private readonly storage: PhoneStorage,
@@ -37,7 +38,7 @@ export class Outbox {
   ) {}
 
   load(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.storing.take(async () => {
       if (this.isLoaded) return;
       const stored = await readUnder(this.storage, this.prefix);
       const entries = stored.flatMap(([key, text]) => {
@@ -52,24 +53,26 @@ export class Outbox {
 
   /** Resolves once the write is in the phone's storage, and not before. */
   async add(write: QueuedWrite): Promise<void> {
-    const added = await this.inTurn(async () => {
-      // Even while the queue cannot be read, a new write must take its place at the end.
-      if (!this.isLoaded) this.numberAfter((await keysUnder(this.storage, this.prefix)).at(-1));
-      this.lastNumber = Math.max(this.lastNumber + 1, this.now());
-      const key = this.prefix + String(this.lastNumber).padStart(15, '0');
-      await this.storage.setItem(key, pack({ write }));
-      this.entries.set([...this.entries.get(), { key, write }]);
-      return key;
-    }).catch(() => {
-      throw notStored();
-    });
+    const added = await this.storing
+      .take(async () => {
+        // Even while the queue cannot be read, a new write must take its place at the end.
+        if (!this.isLoaded) this.numberAfter((await keysUnder(this.storage, this.prefix)).at(-1));
+        this.lastNumber = Math.max(this.lastNumber + 1, this.now());
+        const key = this.prefix + String(this.lastNumber).padStart(15, '0');
+        await this.storage.setItem(key, pack({ write }));
+        this.entries.set([...this.entries.get(), { key, write }]);
+        return key;
+      })
+      .catch(() => {
+        throw notStored();
+      });
     // The write is safe whether or not this tidying succeeds.
     await this.discard((entry) => entry.key < added && supersedes(write, entry.write)).catch(() => undefined);
     if (this.failures === 0) void this.replay();
   }
 
   discard(isUnwanted: (entry: OutboxEntry) => boolean): Promise<void> {
-    return this.inTurn(async () => {
+    return this.storing.take(async () => {
       const keys = this.entries
         .get()
         .filter(isUnwanted)
@@ -95,7 +98,7 @@ export class Outbox {
   stop(): Promise<unknown> {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
-    return this.storing;
+    return this.storing.idle;
   }
 
   private async drain(): Promise<void> {
@@ -128,7 +131,7 @@ export class Outbox {
   }
 
   private setRefusal(key: string, refusal: string | undefined): Promise<void> {
-    return this.inTurn(async () => {
+    return this.storing.take(async () => {
       const entry = this.entries.get().find((one) => one.key === key);
       if (!entry || this.isStopped) return;
       // A full phone must not block the queue. Unstored, the refusal is only met again after a restart.
@@ -139,11 +142,5 @@ export class Outbox {
 
   private numberAfter(key = ''): void {
     this.lastNumber = Math.max(this.lastNumber, Number(key.slice(this.prefix.length)) || 0);
-  }
-
-  private inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
-    const done = this.storing.then(step);
-    this.storing = done.catch(() => undefined);
-    return done;
   }
 }

@@ -1,6 +1,6 @@
 import type { CheckIn } from '@sherbet/core/api/checkIns';
 import type { WeeklyGuide } from '@sherbet/core/api/guides';
-import type { Home } from '@sherbet/core/api/home';
+import type { ChildOverview, Home } from '@sherbet/core/api/home';
 import { type InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { ParentApi } from './backend';
 import { type Effect, onCheckIns, onGuide, onHome } from './effects';
@@ -75,10 +75,18 @@ export class ParentStore {
     return before === this.changeCount ? reply : this.read(fetch);
   }
 
+  /** Home with each child's texts, of which only those that have changed are fetched. */
   readonly fetchHome = async (): Promise<Home> => {
-    const home = await this.read((api) => api.home());
-    const earlier = this.queries.getQueryData<Home>(HOME_KEY)?.children ?? [];
-    for (const { id } of earlier) if (!home.children.some((child) => child.id === id)) this.forgetChild(id);
+    const cached = (): ChildOverview[] => this.queries.getQueryData<Home>(HOME_KEY)?.children ?? [];
+    const home = await this.read(async (api) => {
+      const summary = await api.home();
+      const children = summary.children.map(async (child) => {
+        const known = cached().find(({ id, textsTag }) => id === child.id && textsTag === child.textsTag);
+        return { ...(known ?? (await api.childTexts(child.id))), ...child };
+      });
+      return { ...summary, children: await Promise.all(children) };
+    });
+    for (const { id } of cached()) if (!home.children.some((child) => child.id === id)) this.forgetChild(id);
     return home;
   };
 

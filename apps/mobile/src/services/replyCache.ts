@@ -1,11 +1,12 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { pack, type PhoneStorage, readUnder, unpack } from './storage';
+import { Turns } from './turns';
 
 /**
  * In characters, of up to three bytes each. Android reads at most 2 MB a value and keeps 6 MB in all,
  * and the queue must always find room.
  */
-export const CACHE_LIMITS = { value: 500_000, total: 1_200_000 };
+const CACHE_LIMITS = { value: 500_000, total: 1_200_000 };
 
 export const HOME_KEY = ['home'] as const;
 export const CACHE_ROOT = 'cache/';
@@ -23,7 +24,7 @@ const isPaged = (data: unknown): data is InfiniteData<unknown> =>
 export class ReplyCache {
   /** In the order last written, so the first is the one to drop. */
   private readonly sizes = new Map<string, number>();
-  private writing: Promise<unknown> = Promise.resolve();
+  private readonly writing = new Turns();
   private readonly prefix: string;
   private readonly unsubscribe: () => void;
   private isRestoring = false;
@@ -36,9 +37,9 @@ export class ReplyCache {
     this.prefix = `${CACHE_ROOT}${parentId}/`;
     this.unsubscribe = queries.getQueryCache().subscribe((event) => {
       const query = event.query as Query;
-      if (event.type === 'removed') this.inTurn(() => this.drop(this.keyOf(query.queryKey)));
+      if (event.type === 'removed') void this.writing.take(() => this.drop(this.keyOf(query.queryKey)));
       if (event.type === 'updated' && event.action.type === 'success' && !this.isRestoring) {
-        this.inTurn(() => this.store(query));
+        void this.writing.take(() => this.store(query));
       }
     });
   }
@@ -56,12 +57,12 @@ export class ReplyCache {
 
   /** Resolves when everything so far has been written. */
   written(): Promise<unknown> {
-    return this.writing;
+    return this.writing.idle;
   }
 
   stop(): Promise<unknown> {
     this.unsubscribe();
-    return this.writing;
+    return this.writing.idle;
   }
 
   private keyOf(queryKey: QueryKey): string {
@@ -106,9 +107,5 @@ export class ReplyCache {
   private async drop(key: string): Promise<void> {
     this.sizes.delete(key);
     await this.storage.multiRemove([key]);
-  }
-
-  private inTurn(step: () => Promise<void>): void {
-    this.writing = this.writing.then(step).catch(() => undefined);
   }
 }

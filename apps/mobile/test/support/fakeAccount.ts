@@ -73,20 +73,26 @@ export class FakeAccount {
     const children = this.children.map((rows) => {
       const { id } = rows.child;
       const latestSet = this.pastSets(id)[0] ?? null;
-      const reports = rows.reportIds.map((reportId) => this.readText(reportId));
       return {
         ...this.childOf(rows),
         scores: latestSet?.scores ?? null,
         typeKey: latestSet?.typeKey ?? null,
         latestSet,
         draft: [...rows.sets.values()].find(({ status }) => status === 'draft') ?? null,
-        report: reports.findLast(({ status }) => status === 'ready') ?? null,
-        nextReport: reports.slice(-1).find(({ status }) => status !== 'ready') ?? null,
         checkIns: this.checkIns(id).slice(0, 8),
-        guide: this.readText(`${id}/${koreaWeek(Date.now())}`),
+        textsTag: JSON.stringify(this.childTexts(id)),
       };
     });
     return { parent: this.parent, children, service: this.server.offer };
+  }
+
+  childTexts(childId) {
+    const reports = this.rowsOf(childId).reportIds.map((reportId) => this.readText(reportId));
+    return {
+      report: reports.findLast(({ status }) => status === 'ready') ?? null,
+      nextReport: reports.slice(-1).find(({ status }) => status !== 'ready') ?? null,
+      guide: this.readText(`${childId}/${koreaWeek(Date.now())}`),
+    };
   }
 
   saveConsents(consents) {

@@ -6,7 +6,6 @@ import type { PickVariant } from './variety';
 
 export interface AxisPoint {
   axis: Axis;
-  score: number;
   /** The answer that shows it best. */
   evidence: AnsweredStatement | null;
 }
@@ -32,7 +31,6 @@ export function planReport(observed: Observed, pick: PickVariant): ReportPlan {
     const text = pick(telling.filter(({ answer }) => answer === extreme).map((statement) => statement.text));
     return {
       axis,
-      score: scores[axis],
       evidence: telling.find((statement) => statement.text === text) ?? null,
     };
   };

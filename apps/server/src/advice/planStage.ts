@@ -1,4 +1,4 @@
-import type { SchoolStage } from '@sherbet/core/age';
+import { isInfant, type SchoolStage } from '@sherbet/core/age';
 import type { Axis, Scores } from '@sherbet/core/axes';
 import { readProfile } from '@sherbet/core/profile';
 import policy from './content/school-policy.json';
@@ -23,12 +23,11 @@ export function planStage(
   scores: Scores | null,
   pick: PickVariant,
 ): StagePlan {
-  const isInfant = age < 2;
-  const general = phrases[isInfant ? 'infant' : stage];
+  const general = phrases[isInfant(age) ? 'infant' : stage];
   const { axes } = phrases[stage];
   const reading = scores && readProfile(scores);
   return {
-    isInfant,
+    isInfant: isInfant(age),
     study: pick(general.study),
     career: pick(general.career),
     fitted: reading && {
@@ -47,5 +46,5 @@ export function planStage(
 
 export function policyNoteFor(stage: SchoolStage, age: number): string | null {
   const [year, month] = policy.asOf.split('-').map(Number);
-  return age < 2 ? null : `${policy.facts[stage]} (${year}년 ${month}월 기준)`;
+  return isInfant(age) ? null : `${policy.facts[stage]} (${year}년 ${month}월 기준)`;
 }

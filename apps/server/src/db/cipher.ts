@@ -1,4 +1,13 @@
-import { createCipheriv, createDecipheriv, createHash, createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  createSecretKey,
+  hash,
+  hkdfSync,
+  type KeyObject,
+  randomBytes,
+} from 'node:crypto';
 
 /** Text as it is stored: a column of this type cannot be given plain text. */
 export type Sealed = string & { readonly sealed: unique symbol };
@@ -17,8 +26,8 @@ const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
 export function createCipher(hexKey: string): Cipher {
-  const derive = (purpose: string): Buffer =>
-    Buffer.from(hkdfSync('sha256', Buffer.from(hexKey, 'hex'), '', purpose, 32));
+  const derive = (purpose: string): KeyObject =>
+    createSecretKey(Buffer.from(hkdfSync('sha256', Buffer.from(hexKey, 'hex'), '', purpose, 32)));
   const [sealingKey, digestKey] = [derive('seal'), derive('digest')];
   return {
     seal(text, owner) {
@@ -42,4 +51,4 @@ export function createCipher(hexKey: string): Cipher {
   };
 }
 
-export const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
+export const sha256 = (text: string): string => hash('sha256', text);

@@ -1,4 +1,5 @@
 import type { Scores } from '@sherbet/core/axes';
+import type { TextKind } from '../jobs/jobQueue';
 
 export type Texts = Record<string, string>;
 
@@ -7,7 +8,7 @@ export type Texts = Record<string, string>;
  * brief with one. The child is the token {아이}: a draft holds no name, birth date or id.
  */
 export interface Draft<Wording extends Texts = Texts> {
-  kind: 'report' | 'weekly_guide' | 'stage_guide' | 'insight';
+  kind: TextKind;
   age: number;
   scores: Scores | null;
   texts: Wording;

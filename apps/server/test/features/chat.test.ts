@@ -96,6 +96,15 @@ describe('with a model', () => {
     expect(brief.adviceGiven).toEqual(expect.arrayContaining([MODEL_ADVICE, expect.stringMatching(/^잠: /)]));
   });
 
+  it('keeps the earlier summary when a new one is refused, and calls a sibling a sibling', async () => {
+    const child = await newChild(server, { model: true });
+    model.play('good', 'careless', 'good');
+    await child.say(SLEEP_QUESTION);
+    expect((await child.say(SLEEP_QUESTION)).body.reply).toContain('형제가 다투면');
+    await child.say(SLEEP_QUESTION);
+    expect(model.requests.at(-1)!.data.summary).toBe(MODEL_SUMMARY);
+  });
+
   it('answers the same id with the stored reply, for one model call', async () => {
     const [child, id] = [await newChild(server, { model: true }), randomUUID()];
     const send = async () => (await child.say(SLEEP_QUESTION, { id })).body;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { dropExpiredSessions } from '../../src/features/signIn/sessions';
-import { DAY_MS, dumpDatabase, refusal, serverForFile, tablesHolding } from '../support/scenario';
+import { DAY_MS, dumpDatabase, newChild, refusal, serverForFile, tablesHolding } from '../support/scenario';
 import { apiClient, signUp, START } from '../support/testServer';
 
 const server = serverForFile();
@@ -19,6 +19,22 @@ it('stores only the hash of a token, which is no token itself', async () => {
   expect(await tablesHolding(server, token)).toEqual([]);
   expect(await tablesHolding(server, hashOf(token))).toEqual(['sessions']);
   expect((await apiClient(server.url, hashOf(token))('GET', '/home')).status).toBe(401);
+});
+
+it('gives each of many requests that arrive together its own parent and child', async () => {
+  const children = await Promise.all([1, 2, 3, 4].map(() => newChild(server)));
+  const tokens = [...children.map(({ parent }) => parent.token), 'unknown'];
+  const pairs = tokens.flatMap((token) => children.map((child) => ({ token, child })));
+  const replies = await Promise.all(
+    pairs.map(({ token, child }) =>
+      apiClient(server.url, token)('PATCH', `/children/${child.id}`, { nickname: '봄' }),
+    ),
+  );
+  expect(replies.map(({ status, body }) => (status === 200 ? body.id : status))).toEqual(
+    pairs.map(({ token, child }) =>
+      token === child.parent.token ? child.id : token === 'unknown' ? 401 : 404,
+    ),
+  );
 });
 
 it('signs out one phone and leaves the other', async () => {

@@ -5,7 +5,7 @@ import { checkInSchema } from '@sherbet/core/api/checkIns';
 import { childSchema } from '@sherbet/core/api/children';
 import { doneSchema } from '@sherbet/core/api/fields';
 import { pastGuideSchema, stageGuideSchema, weeklyGuideSchema } from '@sherbet/core/api/guides';
-import { homeSchema } from '@sherbet/core/api/home';
+import { childTextsSchema, homeSchema } from '@sherbet/core/api/home';
 import { insightSchema } from '@sherbet/core/api/insights';
 import { observationSchema, pastSetSchema } from '@sherbet/core/api/observations';
 import { standInReceiptSchema } from '@sherbet/core/api/purchases';
@@ -52,6 +52,7 @@ const ROUTES: Record<string, [z.ZodType | null, ((ids: Ids) => object)?]> = {
     observationSchema,
     () => ({ answers: CREATIVE, status: 'submitted' }),
   ],
+  [`GET ${CHILD}/texts`]: [childTextsSchema],
   [`GET ${CHILD}/observations`]: [filled(pastSetSchema)],
   [`POST ${CHILD}/reports`]: [reportSchema, ({ reportId }) => ({ id: reportId })],
   [`GET ${CHILD}/reports/{reportId}`]: [reportSchema],

@@ -54,10 +54,10 @@ it(
       }
     }
 
-    for (const { parent } of families) {
+    for (const { parent, child } of families) {
       await eventually(async () => {
-        const [child] = (await server.as(parent)('GET', '/home')).body.children;
-        expect(child.report).toMatchObject({ status: 'ready', writer: 'model' });
+        const { report } = (await server.as(parent)('GET', `/children/${child.id}/texts`)).body;
+        expect(report).toMatchObject({ status: 'ready', writer: 'model' });
       }, 500);
     }
   },

@@ -61,7 +61,8 @@ describe.skipIf(!POSTGRES_URL)('the Monday job on PostgreSQL', () => {
       [],
     );
     for (const survivor of servers.slice(1)) {
-      expect((await survivor.as(parent)('GET', '/home')).body.children[0].guide.status).toBe('ready');
+      const [{ id }] = (await survivor.as(parent)('GET', '/home')).body.children;
+      expect((await survivor.as(parent)('GET', `/children/${id}/texts`)).body.guide.status).toBe('ready');
     }
   });
 

@@ -16,8 +16,8 @@ export const FAILING_SCENES = [
   ...(['rateLimited', 'serverError', 'refusing', 'cutOff'] as const),
   ...(Object.keys(FLAWED_TEXTS) as (keyof typeof FLAWED_TEXTS)[]),
 ];
-/** `slow` answers well, but only after `release()`. `flagging` raises the chat's safety flag. */
-export type Scene = 'good' | 'slow' | 'flagging' | (typeof FAILING_SCENES)[number];
+/** `slow` answers well, but only after `release()`. `flagging` raises the chat's safety flag. `careless` diagnoses in its summary and names a sibling by token. */
+export type Scene = 'good' | 'slow' | 'flagging' | 'careless' | (typeof FAILING_SCENES)[number];
 
 export interface ModelRequest {
   /** The whole HTTP body. */
@@ -37,7 +37,8 @@ function answerTo({ data: { plan }, fields }: ModelRequest, scene: Scene) {
     if (fields[field].type === 'boolean') return scene === 'flagging';
     if (fields[field].type === 'array') return [MODEL_ADVICE];
     if (place === 0 && scene in FLAWED_TEXTS) return FLAWED_TEXTS[scene as keyof typeof FLAWED_TEXTS];
-    if (isChat && field === 'summary') return MODEL_SUMMARY;
+    if (isChat && field === 'summary') return scene === 'careless' ? FLAWED_TEXTS.diagnosis : MODEL_SUMMARY;
+    if (scene === 'careless') return '{아이}와 {상대}가 다투면 잠깐 기다려 주세요.';
     return `${MODEL_OPENING} ${(isChat ? plan : plan[field]) ?? ''}`.trim();
   };
   return JSON.stringify(

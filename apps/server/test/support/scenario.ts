@@ -96,7 +96,10 @@ export async function childOf(parent: Parent, details = {}) {
     call,
     checkIn,
     get: async (path: string) => (await call('GET', path)).body,
-    overview: async () => (await parent.call('GET', '/home')).body.children.find((one: any) => one.id === id),
+    overview: async () => ({
+      ...(await parent.call('GET', '/home')).body.children.find((one: any) => one.id === id),
+      ...(await call('GET', '/texts')).body,
+    }),
     observe: (answers: unknown = CREATIVE, more = {}, setId: string = randomUUID()) =>
       call('PUT', `/observations/${setId}`, { answers, status: 'submitted', ...more }),
     say: (text: string, more = {}) => call('POST', '/chat', { text, ...more }),

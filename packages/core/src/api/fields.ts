@@ -15,7 +15,12 @@ export function typedText(label: string, limit: number): z.ZodString {
   return z
     .string(`${josa(label, '을/를')} 글자로 입력해 주세요.`)
     .overwrite(cleanText)
-    .refine((text) => text.length <= limit * CODE_UNITS_PER_CHARACTER && textLength(text) <= limit, tooLong)
+    .refine(
+      (text) =>
+        text.length <= limit ||
+        (text.length <= limit * CODE_UNITS_PER_CHARACTER && textLength(text) <= limit),
+      tooLong,
+    )
     .refine(isStorable, `${label}에 쓸 수 없는 문자가 들어 있어요.`);
 }
 
@@ -67,8 +72,11 @@ export const generatedFields = {
 };
 export type TextStatus = z.infer<typeof generatedFields.status>;
 
-export const errorSchema = z.object({ code: z.string(), message: z.string(), field: z.string().optional() });
-export type ErrorReply = z.infer<typeof errorSchema>;
+export interface ErrorReply {
+  code: string;
+  message: string;
+  field?: string;
+}
 
 export const doneSchema = z.object({ done: z.literal(true) });
 export type Done = z.infer<typeof doneSchema>;

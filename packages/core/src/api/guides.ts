@@ -57,6 +57,7 @@ export const weeklyGuideSchema = z.object({
 });
 export type WeeklyGuide = z.infer<typeof weeklyGuideSchema>;
 
+export const PAST_GUIDES_PER_PAGE = 26;
 export const pastGuideSchema = z.object({ weekStart: z.string(), title: z.string(), checkInCount: z.int() });
 export type PastGuide = z.infer<typeof pastGuideSchema>;
 

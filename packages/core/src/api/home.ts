@@ -7,25 +7,36 @@ import { weeklyGuideSchema } from './guides';
 import { observationSchema, submittedSetSchema } from './observations';
 import { reportSchema } from './reports';
 
-const childOverviewSchema = childSchema.extend({
-  scores: scoresSchema.nullable(),
-  typeKey: typeKeySchema.nullable(),
-  latestSet: submittedSetSchema.nullable(),
-  draft: observationSchema.nullable(),
+/** The long texts that a phone keeps of each child, to show them offline. */
+export const childTextsSchema = z.object({
   /** The newest report that is ready. */
   report: reportSchema.nullable(),
   /** A newer one that is pending or has failed. */
   nextReport: reportSchema.nullable(),
-  /** The newest eight, newest first. */
-  checkIns: z.array(checkInSchema),
   /** This week's, once it has been made, without `sections`, which repeats `actions`. */
   guide: weeklyGuideSchema.nullable(),
 });
-export type ChildOverview = z.infer<typeof childOverviewSchema>;
+export type ChildTexts = z.infer<typeof childTextsSchema>;
+
+const childSummarySchema = childSchema.extend({
+  scores: scoresSchema.nullable(),
+  typeKey: typeKeySchema.nullable(),
+  latestSet: submittedSetSchema.nullable(),
+  draft: observationSchema.nullable(),
+  /** The newest eight, newest first. */
+  checkIns: z.array(checkInSchema),
+  /** Changes when the child's texts do, so a phone fetches them only then. */
+  textsTag: z.string(),
+});
+export type ChildSummary = z.infer<typeof childSummarySchema>;
 
 export const homeSchema = z.object({
   parent: parentSchema,
-  children: z.array(childOverviewSchema),
+  children: z.array(childSummarySchema),
   service: serviceSchema,
 });
-export type Home = z.infer<typeof homeSchema>;
+export type HomeSummary = z.infer<typeof homeSchema>;
+
+/** As a phone keeps them. Without a tag, the texts are fetched again. */
+export type ChildOverview = Omit<ChildSummary, 'textsTag'> & ChildTexts & { textsTag?: string };
+export type Home = Omit<HomeSummary, 'children'> & { children: ChildOverview[] };

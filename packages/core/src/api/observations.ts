@@ -44,5 +44,7 @@ export const submittedSetSchema = observationSchema.extend({
 });
 export type SubmittedSet = z.infer<typeof submittedSetSchema>;
 
-export const pastSetSchema = submittedSetSchema.extend({ reportId: z.string().nullable() });
+export const pastSetSchema = submittedSetSchema
+  .pick({ id: true, form: true, scores: true, typeKey: true, submittedAt: true })
+  .extend({ reportId: z.string().nullable() });
 export type PastSet = z.infer<typeof pastSetSchema>;

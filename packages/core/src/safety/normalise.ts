@@ -1,6 +1,7 @@
+import { joinLooseJamo } from '../hangul';
 import { ACCIDENTAL_JOINS, IDIOMS } from './vocabulary/idioms';
 import { INITIALISMS, MISSPELLINGS } from './vocabulary/spelling';
-import { compile, FINALS, FIRST_SYLLABLE, foldFinals, type Words } from './words';
+import { compile, foldFinals, type Words } from './words';
 
 /** Spacing is too unreliable to match on, so it is kept beside the letters, as a hint. */
 export interface Normalised {
@@ -8,10 +9,6 @@ export interface Normalised {
   mayStartWord: boolean[];
 }
 
-const INITIAL_JAMO = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
-const FINAL_JAMO = 'ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ';
-const VOWELS = 21;
-const LOOSE_JAMO = /([ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ])([ㅏ-ㅣ])([ㄱ-ㅎ](?![ㅏ-ㅣ]))?/g;
 /** Anything but Hangul, Latin letters, digits, spaces and punctuation: emoji and invisible characters. */
 const NOISE = /[^\t-\r -~\u00a0\u00b7\u2000-\u200a\u2018-\u2026\u3000\u1100-\u115e\u1161-\u11ffㄱ-ㅣ가-힣]/g;
 const SEPARATORS = /[^가-힣a-z0-9]+/g;
@@ -21,10 +18,7 @@ const PARTICLE_ENDS = '이가은는을를에서도고로테게요만꾸';
 /** A run of letters this long was typed without spaces, so a word may start anywhere in it. */
 const UNSPACED_RUN = 8;
 
-function assemble(_: string, initial: string, vowel: string, final?: string): string {
-  const open = INITIAL_JAMO.indexOf(initial) * VOWELS + vowel.charCodeAt(0) - 'ㅏ'.charCodeAt(0);
-  return String.fromCharCode(FIRST_SYLLABLE + open * FINALS + (final ? FINAL_JAMO.indexOf(final) + 1 : 0));
-}
+const ANY_TYPO = Object.values(MISSPELLINGS).join(' ');
 
 const endsSentence = (last: string, gap: string): boolean => /[요다죠음함]/.test(last) && /[.?!\n]/.test(gap);
 
@@ -37,7 +31,7 @@ function rewrite(letters: string, words: Words, replacement: (found: string) => 
 
 /** Composes Hangul, drops what is not a letter, mends common typos and blanks out idioms. */
 export function normalise(text: string): Normalised {
-  let composed = text.replace(NOISE, '').normalize('NFC').replace(LOOSE_JAMO, assemble).toLowerCase();
+  let composed = joinLooseJamo(text.replace(NOISE, '').normalize('NFC')).toLowerCase();
   for (const [pattern, word] of INITIALISMS) composed = composed.replace(pattern, word);
 
   const spaced = foldFinals(composed).replace(SEPARATORS, (gap, at: number, whole: string) =>
@@ -52,6 +46,8 @@ export function normalise(text: string): Normalised {
   }
 
   let letters = runs.join('');
-  for (const [word, typos] of Object.entries(MISSPELLINGS)) letters = rewrite(letters, typos, () => word);
+  // Most text has no typo, which one search shows.
+  if (rewrite(letters, ANY_TYPO, blank) !== letters)
+    for (const [word, typos] of Object.entries(MISSPELLINGS)) letters = rewrite(letters, typos, () => word);
   return { letters: rewrite(letters, IDIOMS, blank), mayStartWord };
 }

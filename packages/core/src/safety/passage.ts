@@ -6,10 +6,10 @@ export interface Span {
   end: number;
 }
 
-/** One message, searched at most once for each list of words. Positions count letters only. */
+/** One message. Positions count letters only. */
 export class Passage {
   private readonly text: Normalised;
-  private readonly spans = new Map<Words, Span[]>();
+  /** Kept, so that many signs in one message do not each search it again. */
   private readonly starts = new Map<Words, Set<number>>();
 
   constructor(text: string) {
@@ -17,12 +17,10 @@ export class Passage {
   }
 
   find(words: Words): Span[] {
-    let spans = this.spans.get(words);
-    if (!spans) {
-      const { anywhere, atWordStart } = compile(words);
-      spans = [...this.scan(anywhere, false), ...this.scan(atWordStart, true)];
-      this.spans.set(words, spans);
-    }
+    const { anywhere, atWordStart } = compile(words);
+    const spans: Span[] = [];
+    if (anywhere) this.scan(anywhere, false, spans);
+    if (atWordStart) this.scan(atWordStart, true, spans);
     return spans;
   }
 
@@ -41,9 +39,7 @@ export class Passage {
     return this.lastIn(words, from, to) >= 0;
   }
 
-  private scan(pattern: RegExp | undefined, atWordStart: boolean): Span[] {
-    const spans: Span[] = [];
-    if (!pattern) return spans;
+  private scan(pattern: RegExp, atWordStart: boolean, spans: Span[]): void {
     const { letters, mayStartWord } = this.text;
     pattern.lastIndex = 0;
     for (let match = pattern.exec(letters); match; match = pattern.exec(letters)) {
@@ -51,6 +47,5 @@ export class Passage {
         spans.push({ start: match.index, end: pattern.lastIndex });
       else pattern.lastIndex = match.index + 1;
     }
-    return spans;
   }
 }

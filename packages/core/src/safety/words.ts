@@ -1,3 +1,5 @@
+import { FINALS, FIRST_SYLLABLE, INITIALS, VOWELS } from '../hangul';
+
 /**
  * A list of patterns separated by white space, matched against text that has had its spaces removed.
  * Each is a regular expression without `*` or `+`, which keeps matching linear, with two additions:
@@ -15,17 +17,16 @@ export function followedBy(words: Words, ending: string): Words {
     .join(' ');
 }
 
-export const FIRST_SYLLABLE = 0xac00;
-export const FINALS = 28;
 const DOUBLE_SIOT = 20;
 
+const WITH_DOUBLE_SIOT = new RegExp(
+  `[${String.fromCharCode(...Array.from({ length: INITIALS * VOWELS }, (_, open) => FIRST_SYLLABLE + open * FINALS + DOUBLE_SIOT))}]`,
+  'g',
+);
+
 /** 했 is so often typed 햇 that both the text and the patterns drop the difference. */
-export function foldFinals(text: string): string {
-  return text.replace(/[가-힣]/g, (syllable) => {
-    const code = syllable.charCodeAt(0);
-    return (code - FIRST_SYLLABLE) % FINALS === DOUBLE_SIOT ? String.fromCharCode(code - 1) : syllable;
-  });
-}
+export const foldFinals = (text: string): string =>
+  text.replace(WITH_DOUBLE_SIOT, (syllable) => String.fromCharCode(syllable.charCodeAt(0) - 1));
 
 /** None, ㄴ, ㄹ, ㅁ, ㅂ and ㅅ, which stands for ㅆ too. */
 const VERB_FINALS = [0, 4, 8, 16, 17, 19];

@@ -55,9 +55,7 @@ export function CheckInForm({ child, firstDate, onSaved }: CheckInFormProps): Re
     const entry = entryOn(next);
     // What has been entered moves with the date, but never onto a day that has its own entry.
     const isClosed =
-      checkInDateProblem(next, today) !== null ||
-      next < child.birthDate ||
-      (isDirty && Boolean(entry.shown ?? shown));
+      checkInDateProblem(next, today, child.birthDate) !== null || (isDirty && Boolean(entry.shown ?? shown));
     const step = (): void => {
       setEntry(entry);
       if (!isDirty) form.reset(valuesOf(entry.shown));

@@ -21,6 +21,7 @@ interface MonthCalendarProps {
   /** Its first day. */
   month: Day;
   today: Day;
+  birthDate: Day;
   byDate: ReadonlyMap<Day, CheckIn>;
   onMonthChange(month: Day): void;
   onDayPress(date: Day): void;
@@ -29,6 +30,7 @@ interface MonthCalendarProps {
 export function MonthCalendar({
   month,
   today,
+  birthDate,
   byDate,
   onMonthChange,
   onDayPress,
@@ -41,7 +43,8 @@ export function MonthCalendar({
   const cell = (date: Day): ReactNode => {
     if (date < month || date >= nextMonth) return <View key={date} className="min-w-11 flex-1" />;
     const checkIn = byDate.get(date);
-    const onPress = checkIn || !checkInDateProblem(date, today) ? () => onDayPress(date) : undefined;
+    const onPress =
+      checkIn || !checkInDateProblem(date, today, birthDate) ? () => onDayPress(date) : undefined;
     return (
       <DayCell
         key={date}

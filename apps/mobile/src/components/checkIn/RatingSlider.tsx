@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { Measure } from '@sherbet/core/checkIns';
+import { type Measure, MEASURE_LABELS } from '@sherbet/core/checkIns';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKorean } from '../../locales/KoreanContext';
@@ -38,7 +38,7 @@ export const RatingSlider = memo(function RatingSlider({
               key={rating}
               role="radio"
               aria-checked={isChosen}
-              aria-label={t('checkIn.rating', { measure: t(`checkIn.measures.${measure}`), rating, label })}
+              aria-label={t('checkIn.rating', { measure: MEASURE_LABELS[measure], rating, label })}
               onPress={() => onChange(rating)}
               className="flex-1 items-center gap-0.5 pt-1"
             >

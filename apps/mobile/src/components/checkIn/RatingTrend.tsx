@@ -1,6 +1,6 @@
 import type { CheckIn } from '@sherbet/core/api/checkIns';
 import { type Day, daysEndingOn } from '@sherbet/core/calendar';
-import { type Measure, MEASURES } from '@sherbet/core/checkIns';
+import { type Measure, MEASURE_LABELS, MEASURES } from '@sherbet/core/checkIns';
 import { formatMonthDay } from '@sherbet/core/dayText';
 import { mean } from '@sherbet/core/signals/statistics';
 import { type ReactNode, useState } from 'react';
@@ -28,7 +28,7 @@ export function RatingTrend({ byDate, today }: { byDate: ReadonlyMap<Day, CheckI
       ? t('history.noRatings')
       : t('history.average', {
           days: ratings.length,
-          measure: t(`checkIn.measures.${measure}`),
+          measure: MEASURE_LABELS[measure],
           average: mean(ratings).toFixed(1),
         });
 
@@ -45,7 +45,7 @@ export function RatingTrend({ byDate, today }: { byDate: ReadonlyMap<Day, CheckI
         label={t('history.measure')}
         value={measure}
         onChange={setMeasure}
-        options={MEASURES.map((value) => ({ value, label: t(`checkIn.measures.${value}`) }))}
+        options={MEASURES.map((value) => ({ value, label: MEASURE_LABELS[value] }))}
       />
       <Inset hue={MEASURE_HUES[measure]}>
         <AppText size="small">{summary}</AppText>

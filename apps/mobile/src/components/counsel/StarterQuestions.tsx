@@ -1,4 +1,4 @@
-import { adviceAge, bandOfAge } from '@sherbet/core/age';
+import { adviceAge, bandOfAge, isInfant } from '@sherbet/core/age';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useToday';
@@ -11,7 +11,9 @@ export function StarterQuestions({ child, onAsk }: ChildProps & { onAsk(text: st
   const t = useKorean();
   const isOnline = useIsOnline();
   const age = adviceAge(child.birthDate, useToday());
-  const questions = t(`counsel.starters.${age < 2 ? 'infant' : bandOfAge(age)}`, { returnObjects: true });
+  const questions = t(`counsel.starters.${isInfant(age) ? 'infant' : bandOfAge(age)}`, {
+    returnObjects: true,
+  });
   return (
     <>
       <EmptyState title={t('counsel.emptyTitle', { child: child.nickname })} text={t('counsel.emptyText')} />

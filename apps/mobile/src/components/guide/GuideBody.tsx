@@ -1,6 +1,6 @@
 import type { WeeklyGuide } from '@sherbet/core/api/guides';
-import { addDays, partsOf } from '@sherbet/core/calendar';
-import { formatDayRange, formatDayWithWeekday } from '@sherbet/core/dayText';
+import { partsOf } from '@sherbet/core/calendar';
+import { formatDayWithWeekday, formatWeek } from '@sherbet/core/dayText';
 import { GUIDE_SECTIONS } from '@sherbet/core/guide';
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,8 +12,6 @@ import { Card } from '../basics/Card';
 import { Soon } from '../basics/Soon';
 import { SafetyBanner } from '../SafetyBanner';
 import { ActionCard } from './ActionCard';
-
-export const formatWeek = (weekStart: string): string => formatDayRange(weekStart, addDays(weekStart, 6));
 
 const RestsOn = memo(function RestsOn({ checkIns }: Pick<WeeklyGuide, 'checkIns'>): ReactNode {
   const t = useKorean();

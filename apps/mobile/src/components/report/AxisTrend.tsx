@@ -2,12 +2,12 @@ import type { PastSet } from '@sherbet/core/api/observations';
 import { AXES, type Axis, AXIS_LABELS } from '@sherbet/core/axes';
 import { type ReactNode, useState } from 'react';
 import { useKorean } from '../../locales/KoreanContext';
+import { formatObservedDay } from '../../services/phoneClock';
 import { AXIS_HUES } from '../../styles/tokens';
 import { Heading } from '../basics/AppText';
 import { Card } from '../basics/Card';
 import { Choices } from '../basics/Choices';
 import { TrendChart } from '../TrendChart';
-import { formatObservedDay } from './TypeCard';
 
 /** One axis through every check. `sets` is newest first. */
 export function AxisTrend({ sets }: { sets: PastSet[] }): ReactNode {

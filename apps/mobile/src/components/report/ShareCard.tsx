@@ -8,7 +8,7 @@ import { Scoop } from '../art/Scoop';
 import { AppText } from '../basics/AppText';
 import { Hexagon } from '../hexagon/Hexagon';
 
-export const SHARE_CARD = { width: 280, height: 476 };
+const SHARE_CARD = { width: 280, height: 476 };
 
 function Line({
   size,

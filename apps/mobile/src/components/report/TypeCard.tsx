@@ -1,14 +1,11 @@
-import { formatFullDay } from '@sherbet/core/dayText';
 import type { TypeKey } from '@sherbet/core/scoring';
 import { sherbetOf } from '@sherbet/core/sherbet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useKorean } from '../../locales/KoreanContext';
-import { phoneDay } from '../../services/phoneClock';
+import { formatObservedDay } from '../../services/phoneClock';
 import { AppText, SoftText } from '../basics/AppText';
 import { Card, Inset } from '../basics/Card';
 import { SherbetTitle } from '../hexagon/SherbetTitle';
-
-export const formatObservedDay = (instant: string): string => formatFullDay(phoneDay(Date.parse(instant)));
 
 /** A report's first section. `children` is its hexagon. */
 export function TypeCard({

@@ -1,5 +1,5 @@
 import { addDays, type Day, daysEndingOn, WEEKDAY_LABELS, weekdayOf } from '@sherbet/core/calendar';
-import { BACKFILL_DAYS } from '@sherbet/core/checkIns';
+import { BACKFILL_DAYS, checkInDateProblem } from '@sherbet/core/checkIns';
 import { formatMonthDay } from '@sherbet/core/dayText';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -25,10 +25,11 @@ export function CheckInCard({ child }: ChildProps): ReactNode {
   );
   const checkInOn = (date: Day): (typeof child.checkIns)[number] | undefined =>
     child.checkIns.find((one) => one.date === date);
+  const isOpen = (date: Day): boolean => !checkInDateProblem(date, today, child.birthDate);
   const open = (date: Day): void => navigation.navigate('CheckIn', { childId: child.id, date });
   const [todays, yesterday] = [checkInOn(today), addDays(today, -1)];
   const offersYesterday =
-    new Date().getHours() < SMALL_HOURS_END && !checkInOn(yesterday) && yesterday >= child.birthDate;
+    new Date().getHours() < SMALL_HOURS_END && !checkInOn(yesterday) && isOpen(yesterday);
   const twiceNoted = child.checkIns.find(({ otherNotes }) => otherNotes.length > 0);
 
   return (
@@ -53,7 +54,7 @@ export function CheckInCard({ child }: ChildProps): ReactNode {
             caption={date === today ? t('checkIn.today') : (WEEKDAY_LABELS[weekdayOf(date)] ?? '')}
             checkIn={checkInOn(date)}
             isToday={date === today}
-            onPress={date < child.birthDate ? undefined : () => open(date)}
+            onPress={isOpen(date) ? () => open(date) : undefined}
           />
         ))}
       </DayRow>

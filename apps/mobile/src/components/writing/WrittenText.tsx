@@ -2,7 +2,7 @@ import type { Writer } from '@sherbet/core/api/fields';
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { TextProgress } from '../../hooks/useWrittenText';
+import type { TextProgress } from '../../hooks/useTextProgress';
 import { useKorean } from '../../locales/KoreanContext';
 import { AppText, SoftText } from '../basics/AppText';
 import { Button } from '../basics/Button';

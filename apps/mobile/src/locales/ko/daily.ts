@@ -28,7 +28,6 @@ export const daily = {
     dayAfter: '하루 뒤',
     editing: '남겨 둔 기록을 고치고 있어요',
     edit: '기록 고치기',
-    measures: { mood: '기분', energy: '활력', sleep: '잠' },
     questions: { mood: '기분은 어땠나요?', energy: '활력은 어땠나요?', sleep: '간밤에 잘 잤나요?' },
     rating: '{{measure}} {{rating}}점, {{label}}',
     ratings: {

@@ -1,15 +1,11 @@
-const FIRST_SYLLABLE = 0xac00;
-const FINALS = 28;
-const VOWELS = 21;
+import { FINALS, FIRST_SYLLABLE, joinLooseJamo, VOWELS } from '@sherbet/core/hangul';
+
 /** By index in the syllable block: ㅒ ㅔ ㅖ become ㅐ, and ㅙ ㅞ become ㅚ. */
 const SAME_VOWEL: Record<number, number> = { 3: 1, 5: 1, 7: 1, 10: 11, 15: 11 };
 /** ㄲ ㄶ ㅀ ㅄ ㅆ become ㄱ ㄴ ㄹ ㅂ ㅅ. */
 const SAME_FINAL: Record<number, number> = { 2: 1, 6: 4, 15: 8, 18: 17, 20: 19 };
 /** Folding these would merge words that matter: 떼 with 때, 에 with 애, 걔 with 개, 싫 with 실. */
 const KEPT = new Set('떼에얘걔예싫퉤');
-/** Final consonants as a keyboard types them, in the order of the syllable block. */
-const TYPED_FINALS = 'ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ';
-const LOOSE_SYLLABLE = /([ㄱ-ㅎ][ㅏ-ㅣ])([ㄱ-ㅎ](?![ㅏ-ㅣ]))?/g;
 
 function foldSyllable(syllable: string): string {
   if (KEPT.has(syllable)) return syllable;
@@ -23,16 +19,9 @@ function foldSyllable(syllable: string): string {
 /** Merges spellings that sound alike, so that the commonest typos (숙재, 햇어요, 않자요) cost nothing. */
 export const foldSpelling = (text: string): string => text.replace(/[가-힣]/g, foldSyllable);
 
-/** Unicode composition alone leaves a typed final consonant (ㅈㅏㅁ) outside its syllable. */
-function joinSyllable(_match: string, open: string, final?: string): string {
-  const closing = final === undefined ? 0 : TYPED_FINALS.indexOf(final) + 1;
-  return open.normalize('NFKC') + (closing ? String.fromCharCode(0x11a7 + closing) : '');
-}
-
 /** Folded syllables, digits and lower-case letters, with one space for anything else. */
 export function normalize(text: string): string {
-  const words = text
-    .replace(LOOSE_SYLLABLE, joinSyllable)
+  const words = joinLooseJamo(text)
     .replace(/\p{Cf}/gu, '')
     .normalize('NFKC')
     .toLowerCase()

@@ -1,3 +1,4 @@
+import { isInfant } from '@sherbet/core/age';
 import type { Axis, Scores } from '@sherbet/core/axes';
 import type { GuideSection } from '@sherbet/core/guide';
 import { mayBeGrowthPoint, mayBeStrength, readProfile } from '@sherbet/core/profile';
@@ -109,7 +110,7 @@ function hasEncoreWithin(weeks: number, { past, chosen }: Situation): boolean {
 export function chooseCard(section: GuideSection, situation: Situation): Card {
   const { seed, age, findings, past, chosen } = situation;
   const rateFit = fitRater(situation);
-  const restWeeks = age < 2 ? REST_WEEKS.infant : REST_WEEKS.child;
+  const restWeeks = isInfant(age) ? REST_WEEKS.infant : REST_WEEKS.child;
   const verdicts = past.filter((action) => action.weeksAgo <= MARK_WEEKS && isVerdict(action));
   const failed = freshVerdicts(verdicts).filter(({ mark }) => mark === 'not_helped');
   const helped = freshVerdicts(past).filter(({ mark }) => mark === 'helped');

@@ -1,6 +1,4 @@
-import { MEASURE_LABELS, MEASURES } from '@sherbet/core/checkIns';
 import { fillNames } from '@sherbet/core/particles';
-import { stringify } from 'csv-stringify/sync';
 import { desc, eq } from 'drizzle-orm';
 import * as tables from '../../db/schema';
 import { readMemory } from '../chat/memory';
@@ -11,7 +9,7 @@ import { presentSet } from '../observations/queries';
 import type { Services } from '../services';
 import { presentParent } from './presentParent';
 
-const EVERYTHING = { limit: 1_000_000 };
+export const EVERYTHING = { limit: 1_000_000 };
 
 /** Generated text holds name tokens, at any depth. */
 const named = (value: object, child: tables.ChildRow, sibling?: tables.ChildRow): unknown =>
@@ -66,32 +64,4 @@ export async function exportAccount(
     purchases: await db.select().from(tables.purchases).where(eq(tables.purchases.parentId, parent.id)),
     children: await Promise.all(family.map((child) => exportChild(services, child, family))),
   };
-}
-
-/** Excel turns 3/4 or 007 into a date or a number, even inside quotes. */
-const keptAsText = (typed: string): string =>
-  /^\(?\.?\d[\d\s.,:/%()e년월일시분초-]*$/i.test(typed) ? `'${typed}` : typed;
-
-/** The BOM makes Korean Excel read UTF-8, and a note that starts like a formula stays text. */
-export async function exportCheckInsCsv(services: Services, parentId: string): Promise<string> {
-  const rows: (string | number)[][] = [
-    ['아이', '날짜', ...MEASURES.map((measure) => MEASURE_LABELS[measure]), '메모'],
-  ];
-  for (const child of await childrenOf(services.db, parentId)) {
-    for (const checkIn of await listCheckIns(services, child.id, EVERYTHING)) {
-      const notes = [checkIn.note, ...checkIn.otherNotes].filter(Boolean).join('\n');
-      rows.push([
-        keptAsText(child.nickname),
-        checkIn.date,
-        ...MEASURES.map((measure) => checkIn[measure]),
-        keptAsText(notes),
-      ]);
-    }
-  }
-  return stringify(rows, {
-    bom: true,
-    escape_formulas: true,
-    quoted_string: true,
-    record_delimiter: 'windows',
-  });
 }

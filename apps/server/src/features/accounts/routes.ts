@@ -9,7 +9,8 @@ import { found } from '../refusal';
 import type { Routes } from '../services';
 import { revokeAppleGrant } from '../signIn/appleGrant';
 import { recordConsents } from './consents';
-import { exportAccount, exportCheckInsCsv } from './exportAccount';
+import { exportAccount } from './exportAccount';
+import { exportCheckInsCsv } from './exportCheckInsCsv';
 import { loadParent } from './loadParent';
 import { presentParent } from './presentParent';
 

@@ -77,7 +77,9 @@ export async function composeReply(
     plan: own.plan.kind === 'unsure' ? null : own.text,
   });
   if (!answer) throw replyFailed();
-  if (answer.safetyFlag) return { ...builtIn({ kind: 'safety', concerns: [] }), summary: answer.summary };
+  // A summary that was refused must not cost the earlier one.
+  const newSummary = answer.summary ?? (summary || null);
+  if (answer.safetyFlag) return { ...builtIn({ kind: 'safety', concerns: [] }), summary: newSummary };
   const newAdvice = [...own.newAdvice, ...answer.newAdvice];
-  return { plan: own.plan, text: answer.reply, writer: 'model', newAdvice, summary: answer.summary };
+  return { plan: own.plan, text: answer.reply, writer: 'model', newAdvice, summary: newSummary };
 }

@@ -16,7 +16,7 @@ export function presentMessage(row: MessageRow, child: ChildRow, cipher: Cipher)
     ...{ childId, position, role, safetyFlag, concerns, topic, topicChoices, writer },
     id: role === 'user' ? exchangeId : replyIdOf(exchangeId),
     // The parent's own words are never treated as a template.
-    text: role === 'user' ? text : fillNames(text, { 아이: child.nickname }),
+    text: role === 'user' ? text : fillNames(text, { 아이: child.nickname, 상대: '형제' }),
     reported: row.reportedAt !== null,
     createdAt: row.createdAt.toISOString(),
   };

@@ -10,13 +10,17 @@ const isLive = eq(checkIns.removed, false);
 /** For a relational query on children. */
 export const LIVE_CHECK_INS = { where: isLive, orderBy: [desc(checkIns.date)] };
 
-export function presentCheckIn(row: CheckInRow, cipher: Cipher): CheckIn {
-  const { id, childId, date, mood, energy, sleep, safetyFlag, noteDigest } = row;
+export function presentCheckIn(
+  row: Omit<CheckInRow, 'childId' | 'removed'>,
+  childId: string,
+  open: Cipher['open'],
+): CheckIn {
+  const { id, date, mood, energy, sleep, safetyFlag, noteDigest } = row;
   let note: string | null = null;
   const otherNotes: string[] = [];
   for (const [digest, sealed] of Object.entries(row.notes)) {
-    if (digest === noteDigest) note = cipher.open(sealed, childId);
-    else otherNotes.push(cipher.open(sealed, childId));
+    if (digest === noteDigest) note = open(sealed, childId);
+    else otherNotes.push(open(sealed, childId));
   }
   return {
     id,
@@ -43,5 +47,5 @@ export async function listCheckIns(
     .where(and(eq(checkIns.childId, childId), isLive, before ? lt(checkIns.date, before) : undefined))
     .orderBy(desc(checkIns.date))
     .limit(limit);
-  return rows.map((row) => presentCheckIn(row, cipher));
+  return rows.map((row) => presentCheckIn(row, childId, cipher.open));
 }

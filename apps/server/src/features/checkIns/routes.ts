@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { requireConsent } from '../accounts/consents';
 import { childParams } from '../children/params';
 import type { Routes } from '../services';
-import { listCheckIns, presentCheckIn } from './queries';
+import { listCheckIns } from './queries';
 import { checkInSaver, removeCheckIn } from './saveCheckIn';
 
 export const checkInRoutes: Routes = async (app, { services }) => {
@@ -16,7 +16,7 @@ export const checkInRoutes: Routes = async (app, { services }) => {
     { schema: { params: dayParams, body: checkInInput, response: { 200: checkInSchema } } },
     async ({ parent, child, params, body }) => {
       requireConsent(parent, 'sensitiveData', services.settings);
-      return presentCheckIn(await save(child, params.date, body), services.cipher);
+      return save(child, params.date, body);
     },
   );
 

@@ -1,4 +1,4 @@
-import type { CheckInInput, CheckInRemoval } from '@sherbet/core/api/checkIns';
+import type { CheckIn, CheckInInput, CheckInRemoval } from '@sherbet/core/api/checkIns';
 import type { Day } from '@sherbet/core/calendar';
 import { checkInDateProblem } from '@sherbet/core/checkIns';
 import { screenForConcerns } from '@sherbet/core/safety/screen';
@@ -6,10 +6,11 @@ import { isBlank } from '@sherbet/core/text';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Cipher } from '../../db/cipher';
-import { type CheckInRow, checkIns, type ChildRow } from '../../db/schema';
+import { checkIns, type ChildRow } from '../../db/schema';
 import { editTime } from '../editTime';
 import { invalid, Refusal } from '../refusal';
 import type { Services } from '../services';
+import { presentCheckIn } from './queries';
 
 const target = [checkIns.childId, checkIns.date];
 const isLater = sql`excluded.edited_at >= ${checkIns.editedAt}`;
@@ -29,7 +30,7 @@ export function checkInSaver({
   db,
   cipher,
   now,
-}: Services): (child: ChildRow, date: Day, input: CheckInInput) => Promise<CheckInRow> {
+}: Services): (child: ChildRow, date: Day, input: CheckInInput) => Promise<CheckIn> {
   const latest = (column: PgColumn, name: string): SQL =>
     sql`case when ${isLater} then excluded.${sql.identifier(name)} else ${column} end`;
   const seen = sql.placeholder('seen');
@@ -71,19 +72,27 @@ export function checkInSaver({
 
   return async ({ id: childId, birthDate }, date, { mood, energy, sleep, note, seenNotes, editedAt }) => {
     const { at, day } = editTime(editedAt, now());
-    const problem =
-      date < birthDate ? '태어나기 전의 날짜는 기록할 수 없어요.' : checkInDateProblem(date, day);
+    const problem = checkInDateProblem(date, day, birthDate);
     if (problem) throw invalid('date', problem);
     const text = note && !isBlank(note) ? note : null;
     const digest = text && noteDigest(cipher, childId, date, text);
+    const sealed = text && cipher.seal(text, childId);
     const [row] = await upsert.execute({
-      ...{ childId, date, mood, energy, sleep, digest, editedAt: at },
-      notes: text && digest ? { [digest]: cipher.seal(text, childId) } : {},
+      childId,
+      date,
+      mood,
+      energy,
+      sleep,
+      digest,
+      editedAt: at,
+      notes: digest ? { [digest]: sealed } : {},
       safetyFlag: text !== null && screenForConcerns(text).length > 0,
       seen: seenNotes?.map((one) => noteDigest(cipher, childId, date, one)) ?? null,
     });
     if (!row) throw new Refusal(409, 'removed_since', '이 날의 기록은 그 뒤에 삭제되어서 저장하지 않았어요.');
-    return row;
+    return presentCheckIn(row, childId, (note) =>
+      text && note === sealed ? text : cipher.open(note, childId),
+    );
   };
 }
 

@@ -8,7 +8,7 @@ import { type ChildRow, children, deletedChildren, parents } from '../../db/sche
 import { found, invalid, notFound, Refusal } from '../refusal';
 import type { Services } from '../services';
 
-export const CHILDREN_PER_PARENT = 12;
+const CHILDREN_PER_PARENT = 12;
 
 export const stageOf = (child: ChildRow, now: number): SchoolStage =>
   child.chosenStage ?? suggestStage(child.birthDate, koreaDay(now));

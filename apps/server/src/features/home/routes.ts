@@ -1,16 +1,17 @@
-import { type ChildOverview, homeSchema } from '@sherbet/core/api/home';
+import { type ChildSummary, childTextsSchema, homeSchema } from '@sherbet/core/api/home';
 import { koreaWeek } from '@sherbet/core/calendar';
 import { asc, eq, sql } from 'drizzle-orm';
-import { children, parents, reports, weeklyGuides } from '../../db/schema';
+import { children, parents, weeklyGuides } from '../../db/schema';
 import { presentParent, presentService } from '../accounts/presentParent';
 import { presentCheckIn } from '../checkIns/queries';
+import { childParams } from '../children/params';
 import { presentChild } from '../children/queries';
 import { NEWEST_DRAFT, NEWEST_SUBMITTED, presentSet, presentSubmitted } from '../observations/queries';
 import { found } from '../refusal';
-import { NEWEST_REPORT, presentReport } from '../reports/queries';
+import { NEWEST_REPORT } from '../reports/queries';
 import type { Routes } from '../services';
 import { NEWEST_CHECK_INS } from '../weeklyGuides/currentGuide';
-import { presentGuide } from '../weeklyGuides/presentGuide';
+import { childTexts, NEWEST_READY, TEXT_STATE, textsTag } from './childTexts';
 
 /** PostgreSQL plans a statement anew on every call while its limits are parameters. */
 const fixed = <Part extends { limit: number }>(part: Part): Part => ({
@@ -30,10 +31,13 @@ export const homeRoutes: Routes = async (app, { services }) => {
           with: {
             submittedSets: fixed(NEWEST_SUBMITTED),
             drafts: fixed(NEWEST_DRAFT),
-            checkIns: fixed(NEWEST_CHECK_INS),
-            readyReports: fixed({ ...NEWEST_REPORT, where: eq(reports.status, 'ready'), limit: 1 }),
-            reports: fixed({ ...NEWEST_REPORT, columns: { content: false } as const, limit: 1 }),
-            guides: { where: eq(weeklyGuides.weekStart, sql.placeholder('weekStart')) },
+            checkIns: fixed({ ...NEWEST_CHECK_INS, columns: { childId: false, removed: false } as const }),
+            readyReports: fixed({ ...NEWEST_READY, columns: { id: true } as const }),
+            reports: fixed({ orderBy: NEWEST_REPORT.orderBy, columns: TEXT_STATE, limit: 1 }),
+            guides: {
+              where: eq(weeklyGuides.weekStart, sql.placeholder('weekStart')),
+              columns: { ...TEXT_STATE, marks: true },
+            },
           },
         },
       },
@@ -45,9 +49,8 @@ export const homeRoutes: Routes = async (app, { services }) => {
     const parent = found(
       (await loadFamily.execute({ parentId: request.parent.id, weekStart: koreaWeek(now) }))[0],
     );
-    const overviews = parent.children.map((child): ChildOverview => {
-      const [[submitted], [draft], [guide]] = [child.submittedSets, child.drafts, child.guides];
-      const [[ready], [newest]] = [child.readyReports, child.reports];
+    const summaries = parent.children.map((child): ChildSummary => {
+      const [[submitted], [draft]] = [child.submittedSets, child.drafts];
       const latestSet = presentSubmitted(submitted);
       const isUnfinished = draft && (!submitted || draft.editedAt > submitted.editedAt);
       return {
@@ -56,19 +59,20 @@ export const homeRoutes: Routes = async (app, { services }) => {
         typeKey: latestSet?.typeKey ?? null,
         latestSet,
         draft: isUnfinished ? presentSet(draft) : null,
-        report: ready ? presentReport(ready, child, now) : null,
-        nextReport:
-          newest && newest.status !== 'ready'
-            ? presentReport({ ...newest, content: null }, child, now)
-            : null,
-        checkIns: child.checkIns.map((row) => presentCheckIn(row, cipher)),
-        guide: guide ? { ...presentGuide(guide, child, child.checkIns, now), sections: null } : null,
+        checkIns: child.checkIns.map((row) => presentCheckIn(row, child.id, cipher.open)),
+        textsTag: textsTag(child, now),
       };
     });
     return {
       parent: presentParent(parent, settings),
-      children: overviews,
+      children: summaries,
       service: presentService(settings),
     };
   });
+
+  app.get(
+    '/children/:childId/texts',
+    { schema: { params: childParams, response: { 200: childTextsSchema } } },
+    ({ child }) => childTexts(services, child),
+  );
 };

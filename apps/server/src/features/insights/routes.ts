@@ -12,8 +12,8 @@ import {
 import { requireConsent } from '../accounts/consents';
 import { found } from '../refusal';
 import type { Routes, Services } from '../services';
-import { renewal, statusOf } from '../texts/textSource';
-import { requestText } from '../texts/writeText';
+import { currentText } from '../texts/currentText';
+import { statusOf } from '../texts/textSource';
 import { insightSource } from './insightSource';
 import { findSubjects, type Subjects } from './subjects';
 
@@ -41,22 +41,21 @@ async function currentInsight(
   services: Services,
   parent: SignedInParent,
   subjects: Subjects,
+  stored: InsightRow | undefined,
   wasAsked: boolean,
 ): Promise<Insight> {
   requireConsent(parent, 'childData', services.settings);
   const { kind, child, sibling, basis } = subjects;
-  const { values, ...update } = renewal(insights, basis, wasAsked, services.now());
-  await requestText(
-    services,
-    { source: insightSource, parent, occasion: wasAsked ? 'asked' : 'viewed' },
-    (tx) =>
+  const row = await currentText(services, {
+    ...{ source: insightSource, parent, occasion: wasAsked ? 'asked' : 'viewed', basis, stored },
+    upsert: (tx, { values, ...update }) =>
       tx
         .insert(insights)
         .values({ kind, childId: child.id, siblingId: sibling?.id, ...values })
         .onConflictDoUpdate({ target: [insights.childId, insights.kind, insights.siblingId], ...update })
         .returning(),
-  );
-  const row = found(await findInsight(services, parent.id, isAbout(subjects)));
+    reload: () => findInsight(services, parent.id, isAbout(subjects)),
+  });
   const parts = row.content && fillNamesIn(row.content, { 아이: child.nickname, 상대: sibling?.nickname });
   return {
     id: row.id,
@@ -81,7 +80,7 @@ export const insightRoutes: Routes = async (app, { services }) => {
       const subjects = await findSubjects(services, parent.id, body);
       const stored = await findInsight(services, parent.id, isAbout(subjects));
       const isRetry = stored !== undefined && statusOf(stored, services.now()) === 'failed';
-      return currentInsight(services, parent, subjects, body.regenerate ?? isRetry);
+      return currentInsight(services, parent, subjects, stored, body.regenerate ?? isRetry);
     },
   );
 
@@ -89,15 +88,14 @@ export const insightRoutes: Routes = async (app, { services }) => {
     '/relationship-insights/:insightId',
     { schema: { params: z.object({ insightId: idField }), response } },
     async ({ parent, params }) => {
-      const { kind, childId, siblingId } = found(
-        await findInsight(services, parent.id, eq(insights.id, params.insightId)),
-      );
+      const stored = found(await findInsight(services, parent.id, eq(insights.id, params.insightId)));
+      const { kind, childId, siblingId } = stored;
       const subjects = await findSubjects(services, parent.id, {
         kind,
         subjectAId: childId,
         subjectBId: siblingId,
       });
-      return currentInsight(services, parent, subjects, false);
+      return currentInsight(services, parent, subjects, stored, false);
     },
   );
 };

@@ -42,6 +42,7 @@ export async function newestSet(db: Database, childId: string): Promise<Submitte
 }
 
 export async function listSubmitted(db: Database, childId: string): Promise<PastSet[]> {
+  const { id, form, scores, editedAt } = observationSets;
   const newestReport = db
     .select({ id: reports.id })
     .from(reports)
@@ -50,15 +51,16 @@ export async function listSubmitted(db: Database, childId: string): Promise<Past
     .limit(1)
     .as('newest_report');
   const rows = await db
-    .select({ set: observationSets, reportId: newestReport.id })
+    .select({ id, form, scores, editedAt, reportId: newestReport.id })
     .from(observationSets)
     .leftJoinLateral(newestReport, sql`true`)
     .where(and(eq(observationSets.childId, childId), isSubmitted))
     .orderBy(...newestFirst);
-  return rows.flatMap(({ set, reportId }) => {
-    const submitted = presentSubmitted(set);
-    return submitted ? [{ ...submitted, reportId }] : [];
-  });
+  return rows.flatMap(({ id, form, scores, editedAt, reportId }) =>
+    scores
+      ? [{ id, form, scores, typeKey: typeKeyOf(scores), submittedAt: editedAt.toISOString(), reportId }]
+      : [],
+  );
 }
 
 /** Part of a text's basis: it changes exactly when the scores do. */

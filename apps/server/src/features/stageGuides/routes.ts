@@ -1,4 +1,4 @@
-import { adviceAge } from '@sherbet/core/age';
+import { adviceAge, isInfant } from '@sherbet/core/age';
 import { type StageGuide, stageGuideSchema } from '@sherbet/core/api/guides';
 import { koreaDay } from '@sherbet/core/calendar';
 import { fillNamesIn } from '@sherbet/core/particles';
@@ -9,10 +9,10 @@ import { requireConsent } from '../accounts/consents';
 import { childParams } from '../children/params';
 import { stageOf } from '../children/queries';
 import { newestSet, scoresKey } from '../observations/queries';
-import { found } from '../refusal';
 import type { Routes, Services } from '../services';
-import { renewal, statusOf } from '../texts/textSource';
-import { type Occasion, requestText } from '../texts/writeText';
+import { currentText } from '../texts/currentText';
+import { statusOf } from '../texts/textSource';
+import type { Occasion } from '../texts/writeText';
 import { stageSource } from './stageSource';
 
 async function currentStageGuide(
@@ -25,16 +25,18 @@ async function currentStageGuide(
   requireConsent(parent, 'childData', settings);
   const now = services.now();
   const age = adviceAge(child.birthDate, koreaDay(now));
-  const basis = `${stageOf(child, now)}|${age < 2}|${scoresKey((await newestSet(db, child.id))?.scores)}`;
-  const { values, ...update } = renewal(stageGuides, basis, occasion === 'asked', now);
-  await requestText(services, { source: stageSource, parent, occasion }, (tx) =>
-    tx
-      .insert(stageGuides)
-      .values({ childId: child.id, ...values })
-      .onConflictDoUpdate({ target: stageGuides.childId, ...update })
-      .returning(),
-  );
-  const row = found((await db.select().from(stageGuides).where(eq(stageGuides.childId, child.id)))[0]);
+  const basis = `${stageOf(child, now)}|${isInfant(age)}|${scoresKey((await newestSet(db, child.id))?.scores)}`;
+  const reload = (): Promise<typeof stageGuides.$inferSelect | undefined> =>
+    db.query.stageGuides.findFirst({ where: eq(stageGuides.childId, child.id) });
+  const row = await currentText(services, {
+    ...{ source: stageSource, parent, occasion, basis, stored: await reload(), reload },
+    upsert: (tx, { values, ...update }) =>
+      tx
+        .insert(stageGuides)
+        .values({ childId: child.id, ...values })
+        .onConflictDoUpdate({ target: stageGuides.childId, ...update })
+        .returning(),
+  });
   const schoolStage = row.schoolStage ?? stageOf(child, now);
   return {
     childId: child.id,

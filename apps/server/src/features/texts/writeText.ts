@@ -9,7 +9,7 @@ import { requireGeneration, takeGeneration } from './quota';
 import { isAttempt, type TextSource } from './textSource';
 
 /** A row that has just become pending. */
-interface Claim {
+export interface Claim {
   id: string;
   attempt: number;
   childId: string;

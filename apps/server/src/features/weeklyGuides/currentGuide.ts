@@ -7,8 +7,8 @@ import { LIVE_CHECK_INS } from '../checkIns/queries';
 import { NEWEST_SUBMITTED } from '../observations/queries';
 import { found } from '../refusal';
 import type { Services } from '../services';
-import { renewal } from '../texts/textSource';
-import { type Occasion, requestText } from '../texts/writeText';
+import { currentText } from '../texts/currentText';
+import type { Occasion } from '../texts/writeText';
 import { guideSource } from './guideSource';
 import { guideBasis, presentGuide } from './presentGuide';
 
@@ -18,7 +18,6 @@ export const NEWEST_CHECK_INS = { ...LIVE_CHECK_INS, limit: 8 };
 export const isGuideOf = (childId: string, weekStart: Day): SQL | undefined =>
   and(eq(weeklyGuides.childId, childId), eq(weeklyGuides.weekStart, weekStart));
 
-/** This week's guide, made or remade if it is due. The unique row settles every race. */
 export async function currentGuide(
   services: Services,
   parent: SignedInParent,
@@ -43,17 +42,15 @@ export async function currentGuide(
     submittedSets[0]?.scores ?? undefined,
     guideCheckIns(checkIns, koreaDay(now)),
   );
-  let [guide] = guides;
-  if (occasion === 'asked' || guide?.basis !== basis) {
-    const { values, ...update } = renewal(weeklyGuides, basis, occasion === 'asked', now);
-    await requestText(services, { source: guideSource, parent, occasion }, (tx) =>
+  const guide = await currentText(services, {
+    ...{ source: guideSource, parent, occasion, basis, stored: guides[0] },
+    upsert: (tx, { values, ...update }) =>
       tx
         .insert(weeklyGuides)
         .values({ childId: child.id, weekStart, ...values })
         .onConflictDoUpdate({ target: [weeklyGuides.childId, weeklyGuides.weekStart], ...update })
         .returning(),
-    );
-    [guide] = await db.select().from(weeklyGuides).where(isGuideOf(child.id, weekStart));
-  }
-  return presentGuide(found(guide), child, checkIns, now);
+    reload: () => db.query.weeklyGuides.findFirst({ where: isGuideOf(child.id, weekStart) }),
+  });
+  return presentGuide(guide, child, checkIns, now);
 }

@@ -1,5 +1,5 @@
 import { setImmediate as letRequestsThrough } from 'node:timers/promises';
-import { koreaDay, mondayOf } from '@sherbet/core/calendar';
+import { koreaDay, mondayOf, MS_PER_DAY } from '@sherbet/core/calendar';
 import { and, gt, gte, inArray, lt, sql } from 'drizzle-orm';
 import { children, weeklyGuides } from '../../db/schema';
 import type { JobData } from '../../jobs/jobQueue';
@@ -11,7 +11,7 @@ import { currentGuide } from './currentGuide';
 import { type ChildHistory, loadHistories, prepareGuide } from './guideSource';
 
 export const MONDAY_SIX_AM = '0 6 * * 1';
-const ACTIVE_WITHIN_MS = 8 * 7 * 86_400_000;
+const ACTIVE_WITHIN_MS = 8 * 7 * MS_PER_DAY;
 const CHILDREN_PER_SHARD = 500;
 const CHILDREN_PER_PAGE = 50;
 

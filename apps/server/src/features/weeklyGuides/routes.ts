@@ -1,5 +1,11 @@
 import { dayField, doneSchema } from '@sherbet/core/api/fields';
-import { markInput, pastGuideSchema, type WeeklyGuide, weeklyGuideSchema } from '@sherbet/core/api/guides';
+import {
+  markInput,
+  PAST_GUIDES_PER_PAGE,
+  pastGuideSchema,
+  type WeeklyGuide,
+  weeklyGuideSchema,
+} from '@sherbet/core/api/guides';
 import { koreaWeek } from '@sherbet/core/calendar';
 import { and, desc, eq, isNotNull, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
@@ -13,8 +19,6 @@ import type { Occasion } from '../texts/writeText';
 import { currentGuide, isGuideOf } from './currentGuide';
 import { markAction } from './markAction';
 import { presentGuide } from './presentGuide';
-
-const PAST_GUIDES_PER_PAGE = 26;
 
 export const weeklyGuideRoutes: Routes = async (app, { services }) => {
   const { db, settings, now } = services;

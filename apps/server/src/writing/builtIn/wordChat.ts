@@ -1,5 +1,5 @@
 import { AXIS_LABELS } from '@sherbet/core/axes';
-import { HELP_LINES, helpNumbersFor } from '@sherbet/core/helpLines';
+import { helpLinesFor } from '@sherbet/core/helpLines';
 import { quoted, withParticle } from '@sherbet/core/particles';
 import type { Concern } from '@sherbet/core/safety/concerns';
 import { TEXT_LIMITS } from '@sherbet/core/text';
@@ -12,7 +12,7 @@ const CONCERNS_ANSWERED = 2;
 
 function safetyReply(concerns: Concern[]): string {
   const steps = concerns.slice(0, CONCERNS_ANSWERED).map((concern) => safetyReplies.steps[concern]);
-  const lines = helpNumbersFor(concerns).map((number) => `${HELP_LINES[number].name} ${number}`);
+  const lines = helpLinesFor(concerns).map(({ name, number }) => `${name} ${number}`);
   return paragraphs(
     safetyReplies.opening,
     ...(steps.length > 0 ? steps : [safetyReplies.general]),

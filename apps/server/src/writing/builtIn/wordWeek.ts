@@ -1,3 +1,4 @@
+import { isInfant } from '@sherbet/core/age';
 import { type Measure, MEASURES, type RatedDay } from '@sherbet/core/checkIns';
 import { formatDayRange } from '@sherbet/core/dayText';
 import { answerLabel } from '@sherbet/core/forms';
@@ -53,7 +54,7 @@ function restsOn(plan: WeekPlan): string {
   const { checkIns, findings, actions, mainSection, observed, age } = plan;
   const [newest, oldest] = [checkIns[0], checkIns.at(-1)];
   if (!newest || !oldest) {
-    const source = observed ? '관찰 체크 점수만으로' : `${age < 2 ? '아기의' : '아이의'} 나이만 보고`;
+    const source = observed ? '관찰 체크 점수만으로' : `${isInfant(age) ? '아기의' : '아이의'} 나이만 보고`;
     return `최근 컨디션 기록이 없어서 ${source} 만든 가이드예요. 하루만 기록해도 {아이}의 요즘 모습을 담아 다시 만들어 드려요.`;
   }
   const averages = MEASURES.map((measure) => `${measureName(measure)} ${average(checkIns, measure)}`).join(
@@ -94,8 +95,8 @@ function seenInAnswers(
   turn: number,
 ): string | undefined {
   if (!observed) {
-    const peers = age < 2 ? '이맘때 아기들' : '또래 아이들';
-    const until = age < 2 ? '두 돌 전에는 기질 점수를 매기지 않아서' : '아직 관찰 체크 전이라';
+    const peers = isInfant(age) ? '이맘때 아기들' : '또래 아이들';
+    const until = isInfant(age) ? '두 돌 전에는 기질 점수를 매기지 않아서' : '아직 관찰 체크 전이라';
     const ways = [
       `${until} ${peers}의 모습을 바탕으로 살폈어요.`,
       `${peers}에게서 흔히 보이는 모습을 참고했어요.`,
@@ -123,7 +124,7 @@ function seen(section: GuideSection, plan: WeekPlan, turn: number): string {
   const findings = worthSaying(plan.findings).filter(
     (finding) => finding.section === section && ('signal' in finding || action.answers),
   );
-  const isListlessBaby = plan.age < 2 && findings.some(({ cue }) => cue === 'energy_down');
+  const isListlessBaby = isInfant(plan.age) && findings.some(({ cue }) => cue === 'energy_down');
   const measures = plan.checkIns.length > 0 && MEASURES_OF[section];
   if (!measures && findings.length === 0) return sentences(seenInAnswers(action, plan, turn));
   return sentences(
