@@ -10,9 +10,11 @@ const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 9, 11, 12, 13, 14, 20, 24]
 export default {
   content: ['./App.tsx', './src/**/*.tsx'],
   presets: [nativewind],
+  // Tailwind's reset and its fifty variables on every element would slow each redraw of the web build.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
-    // Tailwind's reset colours placeholders with gray 400.
-    colors: { ...COLOURS, gray: { 400: COLOURS.soft } },
+    colors: COLOURS,
     // Space is fixed and only text is in rem, so a larger font setting acts on the web as on a phone.
     spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
     borderRadius: mapValues(RADII, (radius) => `${radius}px`),

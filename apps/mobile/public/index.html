@@ -47,6 +47,7 @@
       html,
       body {
         height: 100%;
+        margin: 0;
         overflow: hidden;
         background: #e9faf8;
       }

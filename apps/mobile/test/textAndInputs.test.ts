@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useFonts } from 'expo-font';
 import { KeyboardAvoidingView, Platform } from 'react-native';
 import { Failure } from '../src/services/failure';
@@ -80,7 +80,15 @@ it('has inputs only on the screens tried above', () => {
 it('draws text, inputs and keyboard room in one place each', () => {
   expect(filesMatching('src', /\s<(Animated\.)?Text\b/)).toEqual(['AppText.tsx', 'Icon.tsx']);
   expect(filesMatching('src', /<TextInput\s/)).toEqual(['Fields.tsx']);
-  expect(filesMatching('src', /<KeyboardAvoidingView\b/)).toEqual(['Page.tsx']);
+  expect(filesMatching('src', /<KeyboardAvoidingView\b/)).toEqual(['KeyboardRoom.tsx']);
+});
+
+it('allows for the header above the chat when it makes room for the keyboard', async () => {
+  await launchWith(HANEUL);
+  await tap('상담');
+  fireEvent(control('설정'), 'layout', { nativeEvent: { layout: { height: 103 } } });
+  const wrapper = around(control('상담 메시지'), ({ type }) => type === KeyboardAvoidingView);
+  expect(wrapper.props.keyboardVerticalOffset).toBe(103);
 });
 
 // Android has no setting for this: it breaks between any two syllables that no word joiner holds together.

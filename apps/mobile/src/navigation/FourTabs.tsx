@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Soon } from '../components/basics/Soon';
 import { TabBar } from '../components/frame/TabBar';
+import { UnderTabHeader } from '../components/frame/TabHeader';
 import type { TabRoutes } from '../hooks/useAppNavigation';
 import { useReminderSchedule, useReminderTaps } from '../hooks/useReminders';
 import { CounselScreen } from '../screens/CounselScreen';
@@ -22,7 +23,7 @@ function BackgroundWork(): null {
 
 export function FourTabs(): ReactNode {
   return (
-    <>
+    <UnderTabHeader>
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
@@ -36,6 +37,6 @@ export function FourTabs(): ReactNode {
       <Soon>
         <BackgroundWork />
       </Soon>
-    </>
+    </UnderTabHeader>
   );
 }

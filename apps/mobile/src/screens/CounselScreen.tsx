@@ -13,9 +13,9 @@ import { MessageList } from '../components/counsel/MessageList';
 import { StarterQuestions } from '../components/counsel/StarterQuestions';
 import { ThreadBanner } from '../components/counsel/ThreadBanner';
 import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
-import { KeyboardRoom } from '../components/frame/Page';
+import { KeyboardRoom } from '../components/frame/KeyboardRoom';
 import { HEADER_SCALE } from '../components/frame/StackPage';
-import { TabHeader } from '../components/frame/TabHeader';
+import { useTabHeaderHeight } from '../components/frame/TabHeader';
 import { type TabRoutes, useAppNavigation } from '../hooks/useAppNavigation';
 import { useCounselThread } from '../hooks/useCounselThread';
 import { useAddToTypedMessage } from '../hooks/useTypedMessage';
@@ -24,7 +24,7 @@ import { COLOURS } from '../styles/tokens';
 
 function Counsel({ child }: ChildProps): ReactNode {
   const t = useKorean();
-  const navigation = useAppNavigation();
+  const [navigation, headerHeight] = [useAppNavigation(), useTabHeaderHeight()];
   const [thread, addToTyped] = [useCounselThread(child.id), useAddToTypedMessage(child.id)];
   const [isClearing, setIsClearing] = useState(false);
   const isEmpty = thread.messages.length + thread.unsent.length === 0;
@@ -39,8 +39,7 @@ function Counsel({ child }: ChildProps): ReactNode {
   }, [starter, addToTyped, setParams]);
 
   return (
-    <KeyboardRoom>
-      <TabHeader />
+    <KeyboardRoom top={headerHeight}>
       <View className="flex-row items-center justify-between border-b border-line pr-2">
         <Tap
           onPress={() => navigation.navigate('HelpLines')}

@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Heading } from '../components/basics/AppText';
 import { Button } from '../components/basics/Button';
 import { NotLoaded } from '../components/basics/States';
-import { Page } from '../components/frame/Page';
 import { HeaderBar } from '../components/frame/StackPage';
+import { TabPage } from '../components/frame/TabPage';
 import { useParentSession } from '../contexts/ParentSessionContext';
 import { useParentStore } from '../contexts/ParentStoreContext';
 import { useKorean } from '../locales/KoreanContext';
@@ -19,11 +20,14 @@ export function FirstSyncScreen({ query }: { query: UseQueryResult }): ReactNode
     </HeaderBar>
   );
   return (
-    <Page header={header}>
-      <NotLoaded query={query} />
-      {query.isError && (
-        <Button look="plain" label={t('account.signOut')} onPress={() => void session.signOut(store)} />
-      )}
-    </Page>
+    <View className="flex-1 bg-white">
+      {header}
+      <TabPage>
+        <NotLoaded query={query} />
+        {query.isError && (
+          <Button look="plain" label={t('account.signOut')} onPress={() => void session.signOut(store)} />
+        )}
+      </TabPage>
+    </View>
   );
 }

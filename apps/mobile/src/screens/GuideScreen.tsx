@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Choices } from '../components/basics/Choices';
 import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
-import { Page } from '../components/frame/Page';
-import { TabHeader } from '../components/frame/TabHeader';
+import { TabPage } from '../components/frame/TabPage';
 import { StageGuideView } from '../components/guide/StageGuideView';
 import { WeeklyGuideView } from '../components/guide/WeeklyGuideView';
 import { useParentStore } from '../contexts/ParentStoreContext';
@@ -15,7 +14,7 @@ function Guides({ child }: ChildProps): ReactNode {
   const store = useParentStore();
   const [view, setView] = useState<(typeof VIEWS)[number]>('weekly');
   return (
-    <Page isTab header={<TabHeader />} onRefresh={() => store.refresh(child.id)}>
+    <TabPage onRefresh={() => store.refresh(child.id)}>
       <Choices
         look="segments"
         label={t('tabs.Guide')}
@@ -28,7 +27,7 @@ function Guides({ child }: ChildProps): ReactNode {
       ) : (
         <StageGuideView key={child.id} child={child} />
       )}
-    </Page>
+    </TabPage>
   );
 }
 

@@ -4,8 +4,7 @@ import { Choices } from '../components/basics/Choices';
 import { Field } from '../components/basics/Fields';
 import { EmptyState } from '../components/basics/States';
 import { InsightView } from '../components/family/InsightView';
-import { Page } from '../components/frame/Page';
-import { TabHeader } from '../components/frame/TabHeader';
+import { TabPage } from '../components/frame/TabPage';
 import { ObservationPrompt } from '../components/observation/ObservationPrompt';
 import { useFamily } from '../contexts/FamilyContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
@@ -83,7 +82,7 @@ export function RelationsScreen(): ReactNode {
   const t = useKorean();
   const [kind, setKind] = useState<InsightKind>('peer');
   return (
-    <Page isTab header={<TabHeader />}>
+    <TabPage>
       <Choices
         look="segments"
         label={t('tabs.Relations')}
@@ -92,6 +91,6 @@ export function RelationsScreen(): ReactNode {
         options={KINDS.map((value) => ({ value, label: t(`relations.${value}.name`) }))}
       />
       <Comparison kind={kind} />
-    </Page>
+    </TabPage>
   );
 }

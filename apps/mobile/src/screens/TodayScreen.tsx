@@ -8,8 +8,7 @@ import { Pill } from '../components/basics/Card';
 import { Soon } from '../components/basics/Soon';
 import { OfflineNotice } from '../components/basics/States';
 import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
-import { Page } from '../components/frame/Page';
-import { TabHeader } from '../components/frame/TabHeader';
+import { TabPage } from '../components/frame/TabPage';
 import { SafetyBanner } from '../components/SafetyBanner';
 import { CheckInCard } from '../components/today/CheckInCard';
 import { MainActionCard } from '../components/today/MainActionCard';
@@ -27,11 +26,7 @@ function Today({ child }: ChildProps): ReactNode {
   const [{ parent }, store, today] = [useFamily(), useParentStore(), useToday()];
   const concerns = useNoteConcerns(child);
   return (
-    <Page
-      isTab
-      header={<TabHeader />}
-      onRefresh={() => Promise.all([store.outbox.replay(), store.refresh()])}
-    >
+    <TabPage onRefresh={() => Promise.all([store.outbox.replay(), store.refresh()])}>
       <View className="flex-row flex-wrap items-end justify-between gap-2">
         <View className="shrink">
           <Eyebrow>{formatDayWithWeekday(today)}</Eyebrow>
@@ -49,7 +44,7 @@ function Today({ child }: ChildProps): ReactNode {
         <StageQuestion key={child.id} child={child} />
         {!concerns && <AdBanner />}
       </Soon>
-    </Page>
+    </TabPage>
   );
 }
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardRoom } from '../components/frame/Page';
+import { KeyboardRoom } from '../components/frame/KeyboardRoom';
 import { IntroPages } from '../components/welcome/IntroPages';
 import { SignInPanel } from '../components/welcome/SignInPanel';
 

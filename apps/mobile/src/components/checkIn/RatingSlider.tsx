@@ -6,6 +6,7 @@ import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS, MEASURE_HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
 import { AppText, ErrorText } from '../basics/AppText';
+import { Soon } from '../basics/Soon';
 import { Tap } from '../basics/Tap';
 
 interface RatingSliderProps {
@@ -57,22 +58,24 @@ export const RatingSlider = memo(function RatingSlider({
         })}
       </View>
       {/* Screen readers and keyboards use the labelled faces above, which set the same value. */}
-      <View aria-hidden className="px-[7%]">
-        <Slider
-          testID={`${measure}-slider`}
-          style={{ height: 32 }}
-          minimumValue={1}
-          maximumValue={5}
-          step={1}
-          tapToSeek
-          value={value ?? 3}
-          onValueChange={choose}
-          // A tap on the resting position changes no value, yet is a choice.
-          onSlidingComplete={choose}
-          minimumTrackTintColor={value ? hue.fill : COLOURS.grid}
-          maximumTrackTintColor={COLOURS.grid}
-          thumbTintColor={value ? hue.text : COLOURS.grid}
-        />
+      <View aria-hidden className="h-[32px] px-[7%]">
+        <Soon>
+          <Slider
+            testID={`${measure}-slider`}
+            style={{ height: 32 }}
+            minimumValue={1}
+            maximumValue={5}
+            step={1}
+            tapToSeek
+            value={value ?? 3}
+            onValueChange={choose}
+            // A tap on the resting position changes no value, yet is a choice.
+            onSlidingComplete={choose}
+            minimumTrackTintColor={value ? hue.fill : COLOURS.grid}
+            maximumTrackTintColor={COLOURS.grid}
+            thumbTintColor={value ? hue.text : COLOURS.grid}
+          />
+        </Soon>
       </View>
       <ErrorText>{error}</ErrorText>
     </View>

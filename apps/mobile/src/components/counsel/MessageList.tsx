@@ -89,6 +89,9 @@ const Rows = memo(function Rows({ messages, onReport, onStartReached, ...end }: 
         keyExtractor={({ id }) => id}
         getItemType={({ role }) => role}
         ListFooterComponent={<ThreadEnd {...end} topics={newest?.topicChoices} />}
+        // From the last question, so that the first drawing holds it and its reply.
+        initialScrollIndex={Math.max(messages.length - 2, 0)}
+        drawDistance={250}
         maintainVisibleContentPosition={FROM_BOTTOM}
         onStartReached={onStartReached}
         keyboardShouldPersistTaps="handled"

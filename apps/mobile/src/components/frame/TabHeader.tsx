@@ -1,6 +1,7 @@
 import { formatAge } from '@sherbet/core/age';
+import type { ChildOverview } from '@sherbet/core/api/home';
 import { sherbetOf } from '@sherbet/core/sherbet';
-import { memo, type ReactNode, useState } from 'react';
+import { createContext, memo, type PropsWithChildren, type ReactNode, useContext, useState } from 'react';
 import { View } from 'react-native';
 import { useFamily } from '../../contexts/FamilyContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -49,27 +50,29 @@ function ChildPicker({ onClose }: { onClose(): void }): ReactNode {
   );
 }
 
-/** Always shows whose screen this is. */
-export const TabHeader = memo(function TabHeader(): ReactNode {
+interface HeaderProps extends Partial<Pick<ChildOverview, 'nickname' | 'typeKey'>> {
+  onHeight(height: number): void;
+}
+
+const Header = memo(function Header({ nickname, typeKey = null, onHeight }: HeaderProps): ReactNode {
   const t = useKorean();
-  const child = useFamily().selectedChild;
   const navigation = useAppNavigation();
   const [isPicking, setIsPicking] = useState(false);
-  const type = child?.typeKey ? sherbetOf(child.typeKey).name : t('header.noType');
+  const type = typeKey ? sherbetOf(typeKey).name : t('header.noType');
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_SCALE };
   return (
-    <HeaderBar>
+    <HeaderBar onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
       <View className="flex-1 flex-row pl-1">
-        {child ? (
+        {nickname ? (
           <Tap
-            aria-label={t('header.childPill', { name: child.nickname, type })}
+            aria-label={t('header.childPill', { name: nickname, type })}
             onPress={() => setIsPicking(true)}
             className="shrink flex-row items-center gap-2 rounded-full bg-white py-0.5 pl-2 pr-3"
           >
-            <Scoop typeKey={child.typeKey} size={36} />
+            <Scoop typeKey={typeKey} size={36} />
             <View className="shrink">
               <AppText bold size="small" {...oneLine}>
-                {child.nickname}
+                {nickname}
               </AppText>
               <SoftText size="caption" className="-mt-0.5" {...oneLine}>
                 {type}
@@ -91,3 +94,18 @@ export const TabHeader = memo(function TabHeader(): ReactNode {
     </HeaderBar>
   );
 });
+
+const HeaderHeight = createContext(0);
+export const useTabHeaderHeight = (): number => useContext(HeaderHeight);
+
+/** One header stands over all four tabs, and always shows whose screen this is. */
+export function UnderTabHeader({ children }: PropsWithChildren): ReactNode {
+  const child = useFamily().selectedChild;
+  const [height, setHeight] = useState(0);
+  return (
+    <HeaderHeight value={height}>
+      <Header nickname={child?.nickname} typeKey={child?.typeKey} onHeight={setHeight} />
+      {children}
+    </HeaderHeight>
+  );
+}

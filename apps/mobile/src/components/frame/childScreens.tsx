@@ -6,9 +6,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKorean } from '../../locales/KoreanContext';
 import { EmptyState } from '../basics/States';
 import { UnsentWrites } from '../today/UnsentWrites';
-import { Page } from './Page';
 import { StackPage } from './StackPage';
-import { TabHeader } from './TabHeader';
+import { TabPage } from './TabPage';
 
 export interface ChildProps {
   child: ChildOverview;
@@ -22,10 +21,10 @@ export function SelectedChildTab({ view: ChildView }: { view: ComponentType<Chil
   if (child) return <ChildView child={child} />;
   const action = { label: t('child.add'), onPress: () => navigation.navigate('ChildForm') };
   return (
-    <Page isTab header={<TabHeader />}>
+    <TabPage>
       <UnsentWrites />
       <EmptyState title={t('today.noChildTitle')} text={t('today.noChildText')} action={action} />
-    </Page>
+    </TabPage>
   );
 }
 

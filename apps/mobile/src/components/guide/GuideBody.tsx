@@ -2,14 +2,13 @@ import type { WeeklyGuide } from '@sherbet/core/api/guides';
 import { partsOf } from '@sherbet/core/calendar';
 import { formatDayWithWeekday, formatWeek } from '@sherbet/core/dayText';
 import { GUIDE_SECTIONS } from '@sherbet/core/guide';
-import { memo, type PropsWithChildren, type ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useKorean } from '../../locales/KoreanContext';
 import { MEASURE_HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
 import { AppText, Eyebrow, Heading, SoftText } from '../basics/AppText';
 import { Card } from '../basics/Card';
-import { Soon } from '../basics/Soon';
 import { SafetyBanner } from '../SafetyBanner';
 import { ActionCard } from './ActionCard';
 
@@ -34,6 +33,8 @@ const RestsOn = memo(function RestsOn({ checkIns }: Pick<WeeklyGuide, 'checkIns'
 export function GuideBody({ guide, children }: PropsWithChildren<{ guide: WeeklyGuide }>): ReactNode {
   const t = useKorean();
   const { actions, care, checkIns, checkInCount } = guide;
+  // The actions come a moment after the summary, but a mark on one shows at once.
+  const isSummaryUp = useDeferredValue(true, false);
   if (!actions) return null;
   return (
     <>
@@ -49,16 +50,16 @@ export function GuideBody({ guide, children }: PropsWithChildren<{ guide: Weekly
         <AppText>{guide.summary}</AppText>
         {children}
       </Card>
-      {GUIDE_SECTIONS.map((section) => (
-        <Soon key={section}>
+      {isSummaryUp &&
+        GUIDE_SECTIONS.map((section) => (
           <ActionCard
+            key={section}
             childId={guide.childId}
             weekStart={guide.weekStart}
             section={section}
             action={actions[section]}
           />
-        </Soon>
-      ))}
+        ))}
       <SoftText className="px-1">{t('guide.marksHint')}</SoftText>
     </>
   );

@@ -5,7 +5,8 @@ import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS } from '../../styles/tokens';
 import { AppText, SoftText } from '../basics/AppText';
-import { Hexagon, OVERLAY_DASH } from './Hexagon';
+import { Hexagon } from './Hexagon';
+import { OVERLAY_DASH } from './layers';
 
 export interface Compared {
   name: string;

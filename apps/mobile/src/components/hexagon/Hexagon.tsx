@@ -1,21 +1,19 @@
 import { AXES, type Axis, AXIS_LABELS, type Scores } from '@sherbet/core/axes';
 import { memo, type ReactNode } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, Line, Polygon, Rect } from 'react-native-svg';
 import { useGrowIn } from '../../hooks/useGrowIn';
 import { useKorean } from '../../locales/KoreanContext';
-import { AXIS_HUES, COLOURS, COLUMN_WIDTH } from '../../styles/tokens';
+import { AXIS_HUES, COLUMN_WIDTH } from '../../styles/tokens';
 import { AppText } from '../basics/AppText';
 import { Tap } from '../basics/Tap';
-import { onSpoke, outline, reachOf } from './geometry';
+import { onSpoke } from './geometry';
+import { Grid, Shape } from './layers';
 
-const RINGS = [100, 75, 50, 25, 0];
 const LABELS = { single: { width: 54, height: 44 }, paired: { width: 66, height: 44 } };
 /** Labels keep their size, or they would cover the graph. The spoken description and lists carry the same values. */
 const LABEL_TEXT = { fontSize: 13, lineHeight: 17 };
 /** The page's gutters and a card's padding. */
 const MARGINS = 74;
-export const OVERLAY_DASH = '6 4';
 
 interface HexagonProps {
   scores: Scores;
@@ -52,7 +50,7 @@ export const Hexagon = memo(function Hexagon(props: HexagonProps): ReactNode {
   const box = overlay ? LABELS.paired : LABELS.single;
   const radius = (width / 2 - box.width) / Math.sin(Math.PI / 3) - 2;
   const height = 2 * (radius + box.height);
-  const canvas = { width, height, viewBox: `${-width / 2} ${-height / 2} ${width} ${height}` };
+  const canvas = { width, height, radius };
 
   const spoken = (who: string, values: Scores): string =>
     t('hexagon.spoken', {
@@ -69,72 +67,9 @@ export const Hexagon = memo(function Hexagon(props: HexagonProps): ReactNode {
         role="img"
         aria-label={[spoken(name, scores), overlay && spoken(overlayName, overlay)].filter(Boolean).join(' ')}
       >
-        <Svg {...canvas}>
-          {RINGS.map((ring) => (
-            <Polygon
-              key={ring}
-              points={outline(ring, radius)}
-              fill={ring === 100 ? COLOURS.mint.tint : 'none'}
-              stroke={COLOURS.frame}
-              strokeOpacity={ring === 100 ? 1 : 0.55}
-            />
-          ))}
-          {AXES.map((axis) => {
-            const [from, to] = [onSpoke(axis, reachOf(0, radius)), onSpoke(axis, radius)];
-            return (
-              <Line
-                key={axis}
-                x1={from.x}
-                y1={from.y}
-                x2={to.x}
-                y2={to.y}
-                stroke={AXIS_HUES[axis].fill}
-                strokeOpacity={0.6}
-              />
-            );
-          })}
-        </Svg>
+        <Grid {...canvas} />
         <Animated.View style={{ position: 'absolute', transform: [{ scale }] }}>
-          <Svg {...canvas}>
-            <Polygon
-              testID="hexagon-shape"
-              points={outline(scores, radius)}
-              fill={COLOURS.grape.fill}
-              fillOpacity={0.3}
-              stroke={COLOURS.main}
-              strokeWidth={2}
-              strokeLinejoin="round"
-            />
-            {overlay && (
-              <Polygon
-                testID="hexagon-overlay"
-                points={outline(overlay, radius)}
-                fill="none"
-                stroke={COLOURS.ink}
-                strokeWidth={2}
-                strokeDasharray={OVERLAY_DASH}
-              />
-            )}
-            {AXES.map((axis) => {
-              const { x, y } = onSpoke(axis, reachOf(scores[axis], radius));
-              return (
-                <Circle
-                  key={axis}
-                  cx={x}
-                  cy={y}
-                  r={6}
-                  fill={AXIS_HUES[axis].fill}
-                  stroke={COLOURS.white}
-                  strokeWidth={2}
-                />
-              );
-            })}
-            {overlay &&
-              AXES.map((axis) => {
-                const { x, y } = onSpoke(axis, reachOf(overlay[axis], radius));
-                return <Rect key={axis} x={x - 3} y={y - 3} width={6} height={6} fill={COLOURS.ink} />;
-              })}
-          </Svg>
+          <Shape {...canvas} scores={scores} overlay={overlay} />
         </Animated.View>
       </View>
       {AXES.map((axis) => {

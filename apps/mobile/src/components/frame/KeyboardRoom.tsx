@@ -1,0 +1,19 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { COLOURS } from '../../styles/tokens';
+
+/** The one wrapper that keeps inputs above the keyboard. Android 15 no longer resizes the window for it. */
+export function KeyboardRoom({
+  top = 0,
+  children,
+}: PropsWithChildren<{ /** How far down the window it starts. */ top?: number }>): ReactNode {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={top}
+      style={{ flex: 1, backgroundColor: COLOURS.white }}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
