@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Soon } from '../components/basics/Soon';
+import { SecondFrame } from '../components/basics/Deferred';
 import { TabBar } from '../components/frame/TabBar';
 import { UnderTabHeader } from '../components/frame/TabHeader';
 import type { TabRoutes } from '../hooks/useAppNavigation';
@@ -34,9 +34,9 @@ export function FourTabs(): ReactNode {
         <Tabs.Screen name="Relations" getComponent={() => RelationsScreen} />
         <Tabs.Screen name="Counsel" getComponent={() => CounselScreen} />
       </Tabs.Navigator>
-      <Soon>
+      <SecondFrame>
         <BackgroundWork />
-      </Soon>
+      </SecondFrame>
     </UnderTabHeader>
   );
 }

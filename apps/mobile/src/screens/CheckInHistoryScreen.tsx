@@ -4,7 +4,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { Heading, SoftText } from '../components/basics/AppText';
 import { Card } from '../components/basics/Card';
 import { LinkRow } from '../components/basics/Rows';
-import { Soon } from '../components/basics/Soon';
+import { Soon } from '../components/basics/Deferred';
 import { NotLoaded } from '../components/basics/States';
 import { CheckInSheet } from '../components/checkIn/CheckInSheet';
 import { MonthCalendar } from '../components/checkIn/MonthCalendar';

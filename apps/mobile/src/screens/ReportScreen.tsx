@@ -4,7 +4,7 @@ import { AdBanner } from '../components/AdBanner';
 import { Button } from '../components/basics/Button';
 import { Card } from '../components/basics/Card';
 import { LinkRow } from '../components/basics/Rows';
-import { Soon } from '../components/basics/Soon';
+import { Soon } from '../components/basics/Deferred';
 import { type ChildProps, RoutedChild } from '../components/frame/childScreens';
 import { StackPage } from '../components/frame/StackPage';
 import { ProfileGraph } from '../components/hexagon/ProfileGraph';

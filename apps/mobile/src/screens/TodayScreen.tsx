@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AdBanner } from '../components/AdBanner';
 import { Eyebrow, Heading } from '../components/basics/AppText';
 import { Pill } from '../components/basics/Card';
-import { Soon } from '../components/basics/Soon';
+import { Soon } from '../components/basics/Deferred';
 import { OfflineNotice } from '../components/basics/States';
 import { type ChildProps, SelectedChildTab } from '../components/frame/childScreens';
 import { TabPage } from '../components/frame/TabPage';

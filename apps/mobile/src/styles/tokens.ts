@@ -59,5 +59,6 @@ export const COLOURS = {
 export const RADII = { tight: 4, control: 12, bubble: 16, card: 20, top: 28, full: 999 };
 export const TEXT_SIZES = { caption: 13, small: 14, body: 16, card: 18, page: 23 };
 export const CARD_SHADOW = { boxShadow: '0 4px 12px rgba(43, 124, 120, 0.07)' };
+export const GROW_IN = { from: 0.6, ms: 380 };
 /** The web build runs in a column of this width. */
 export const COLUMN_WIDTH = 430;

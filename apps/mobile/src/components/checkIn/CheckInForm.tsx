@@ -15,7 +15,7 @@ import { Heading, SoftText } from '../basics/AppText';
 import { IconButton, TaskButton } from '../basics/Button';
 import { Card } from '../basics/Card';
 import { FormText } from '../basics/Fields';
-import { Soon } from '../basics/Soon';
+import { SecondFrame } from '../basics/Deferred';
 import type { ChildProps } from '../frame/childScreens';
 import { LeaveGuard } from '../frame/LeaveGuard';
 import { StackPage } from '../frame/StackPage';
@@ -96,7 +96,7 @@ export function CheckInForm({ child, firstDate, onSaved }: CheckInFormProps): Re
         ))}
       </Card>
       {shown && <OtherNotes notes={shown.otherNotes} hint={t('checkIn.otherNotesHint')} />}
-      <Soon>
+      <SecondFrame>
         <FormText
           control={form.control}
           name="note"
@@ -106,7 +106,7 @@ export function CheckInForm({ child, firstDate, onSaved }: CheckInFormProps): Re
           multiline
           className="min-h-20"
         />
-      </Soon>
+      </SecondFrame>
       <LeaveGuard isDirty={isDirty} />
     </StackPage>
   );

@@ -2,7 +2,7 @@ import type { CheckIn } from '@sherbet/core/api/checkIns';
 import type { Day } from '@sherbet/core/calendar';
 import { formatDayWithWeekday } from '@sherbet/core/dayText';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS, MEASURE_HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
@@ -58,9 +58,9 @@ export function DayCell({ date, caption, checkIn, isToday, onPress }: DayCellPro
 /** Seven thumb-sized cells. On a small phone the row spreads over the page's gutters. */
 export const DAY_ROW_WIDTH = 7 * 44;
 
-export function DayRow({ children }: { children: ReactNode }): ReactNode {
+export function DayRow({ className = '', children }: Pick<ViewProps, 'className' | 'children'>): ReactNode {
   return (
-    <View className="w-full flex-row self-center" style={{ minWidth: DAY_ROW_WIDTH }}>
+    <View className={`w-full flex-row self-center ${className}`} style={{ minWidth: DAY_ROW_WIDTH }}>
       {children}
     </View>
   );

@@ -6,7 +6,7 @@ import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS, MEASURE_HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
 import { AppText, ErrorText } from '../basics/AppText';
-import { Soon } from '../basics/Soon';
+import { SecondFrame } from '../basics/Deferred';
 import { Tap } from '../basics/Tap';
 
 interface RatingSliderProps {
@@ -59,7 +59,7 @@ export const RatingSlider = memo(function RatingSlider({
       </View>
       {/* Screen readers and keyboards use the labelled faces above, which set the same value. */}
       <View aria-hidden className="h-[32px] px-[7%]">
-        <Soon>
+        <SecondFrame>
           <Slider
             testID={`${measure}-slider`}
             style={{ height: 32 }}
@@ -75,7 +75,7 @@ export const RatingSlider = memo(function RatingSlider({
             maximumTrackTintColor={COLOURS.grid}
             thumbTintColor={value ? hue.text : COLOURS.grid}
           />
-        </Soon>
+        </SecondFrame>
       </View>
       <ErrorText>{error}</ErrorText>
     </View>

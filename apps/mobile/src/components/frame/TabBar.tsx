@@ -6,6 +6,7 @@ import { useKorean } from '../../locales/KoreanContext';
 import { COLOURS } from '../../styles/tokens';
 import { AppText } from '../basics/AppText';
 import { Icon, type IconName } from '../basics/Icon';
+import { SecondFrame } from '../basics/Deferred';
 import { Tap } from '../basics/Tap';
 import { HEADER_SCALE } from './StackPage';
 
@@ -15,6 +16,8 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Relations: 'people-outline',
   Counsel: 'chatbubble-ellipses-outline',
 };
+
+const TABS_HEIGHT = 64;
 
 interface TabProps {
   name: keyof TabRoutes;
@@ -45,20 +48,23 @@ const Tab = memo(function Tab({ name, isSelected, onOpen }: TabProps): ReactNode
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const paddingBottom = Math.max(insets.bottom, 4);
   return (
     <View
       role="tablist"
       className="flex-row bg-frame pt-2"
-      style={{ paddingBottom: Math.max(insets.bottom, 4) }}
+      style={{ paddingBottom, minHeight: TABS_HEIGHT + paddingBottom }}
     >
-      {state.routes.map(({ name }, index) => (
-        <Tab
-          key={name}
-          name={name as keyof TabRoutes}
-          isSelected={index === state.index}
-          onOpen={navigation.navigate}
-        />
-      ))}
+      <SecondFrame>
+        {state.routes.map(({ name }, index) => (
+          <Tab
+            key={name}
+            name={name as keyof TabRoutes}
+            isSelected={index === state.index}
+            onOpen={navigation.navigate}
+          />
+        ))}
+      </SecondFrame>
     </View>
   );
 }

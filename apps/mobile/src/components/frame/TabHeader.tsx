@@ -13,6 +13,7 @@ import { Button, IconButton } from '../basics/Button';
 import { Icon } from '../basics/Icon';
 import { LinkRow } from '../basics/Rows';
 import { Sheet } from '../basics/Sheet';
+import { SecondFrame } from '../basics/Deferred';
 import { Tap } from '../basics/Tap';
 import { HEADER_SCALE, HeaderBar } from './StackPage';
 
@@ -50,18 +51,16 @@ function ChildPicker({ onClose }: { onClose(): void }): ReactNode {
   );
 }
 
-interface HeaderProps extends Partial<Pick<ChildOverview, 'nickname' | 'typeKey'>> {
-  onHeight(height: number): void;
-}
+type ControlsProps = Partial<Pick<ChildOverview, 'nickname' | 'typeKey'>>;
 
-const Header = memo(function Header({ nickname, typeKey = null, onHeight }: HeaderProps): ReactNode {
+const Controls = memo(function Controls({ nickname, typeKey = null }: ControlsProps): ReactNode {
   const t = useKorean();
   const navigation = useAppNavigation();
   const [isPicking, setIsPicking] = useState(false);
   const type = typeKey ? sherbetOf(typeKey).name : t('header.noType');
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_SCALE };
   return (
-    <HeaderBar onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+    <>
       <View className="flex-1 flex-row pl-1">
         {nickname ? (
           <Tap
@@ -91,7 +90,7 @@ const Header = memo(function Header({ nickname, typeKey = null, onHeight }: Head
         onPress={() => navigation.navigate('Settings')}
       />
       {isPicking && <ChildPicker onClose={() => setIsPicking(false)} />}
-    </HeaderBar>
+    </>
   );
 });
 
@@ -104,7 +103,11 @@ export function UnderTabHeader({ children }: PropsWithChildren): ReactNode {
   const [height, setHeight] = useState(0);
   return (
     <HeaderHeight value={height}>
-      <Header nickname={child?.nickname} typeKey={child?.typeKey} onHeight={setHeight} />
+      <HeaderBar onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+        <SecondFrame>
+          <Controls nickname={child?.nickname} typeKey={child?.typeKey} />
+        </SecondFrame>
+      </HeaderBar>
       {children}
     </HeaderHeight>
   );

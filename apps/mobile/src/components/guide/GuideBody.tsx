@@ -2,13 +2,14 @@ import type { WeeklyGuide } from '@sherbet/core/api/guides';
 import { partsOf } from '@sherbet/core/calendar';
 import { formatDayWithWeekday, formatWeek } from '@sherbet/core/dayText';
 import { GUIDE_SECTIONS } from '@sherbet/core/guide';
-import { memo, type PropsWithChildren, type ReactNode, useDeferredValue } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKorean } from '../../locales/KoreanContext';
 import { MEASURE_HUES } from '../../styles/tokens';
 import { RatingFace } from '../art/Face';
 import { AppText, Eyebrow, Heading, SoftText } from '../basics/AppText';
 import { Card } from '../basics/Card';
+import { SecondFrame } from '../basics/Deferred';
 import { SafetyBanner } from '../SafetyBanner';
 import { ActionCard } from './ActionCard';
 
@@ -33,8 +34,6 @@ const RestsOn = memo(function RestsOn({ checkIns }: Pick<WeeklyGuide, 'checkIns'
 export function GuideBody({ guide, children }: PropsWithChildren<{ guide: WeeklyGuide }>): ReactNode {
   const t = useKorean();
   const { actions, care, checkIns, checkInCount } = guide;
-  // The actions come a moment after the summary, but a mark on one shows at once.
-  const isSummaryUp = useDeferredValue(true, false);
   if (!actions) return null;
   return (
     <>
@@ -50,8 +49,8 @@ export function GuideBody({ guide, children }: PropsWithChildren<{ guide: Weekly
         <AppText>{guide.summary}</AppText>
         {children}
       </Card>
-      {isSummaryUp &&
-        GUIDE_SECTIONS.map((section) => (
+      <SecondFrame>
+        {GUIDE_SECTIONS.map((section) => (
           <ActionCard
             key={section}
             childId={guide.childId}
@@ -60,6 +59,7 @@ export function GuideBody({ guide, children }: PropsWithChildren<{ guide: Weekly
             action={actions[section]}
           />
         ))}
+      </SecondFrame>
       <SoftText className="px-1">{t('guide.marksHint')}</SoftText>
     </>
   );

@@ -1,12 +1,12 @@
 import { AXES, type Axis, AXIS_LABELS, type Scores } from '@sherbet/core/axes';
 import { memo, type ReactNode } from 'react';
-import { Animated, useWindowDimensions, View } from 'react-native';
-import { useGrowIn } from '../../hooks/useGrowIn';
+import { useWindowDimensions, View } from 'react-native';
 import { useKorean } from '../../locales/KoreanContext';
 import { AXIS_HUES, COLUMN_WIDTH } from '../../styles/tokens';
 import { AppText } from '../basics/AppText';
 import { Tap } from '../basics/Tap';
 import { onSpoke } from './geometry';
+import { GrowIn } from './GrowIn';
 import { Grid, Shape } from './layers';
 
 const LABELS = { single: { width: 54, height: 44 }, paired: { width: 66, height: 44 } };
@@ -44,13 +44,13 @@ function AxisLabel({ axis, value }: { axis: Axis; value: string }): ReactNode {
 export const Hexagon = memo(function Hexagon(props: HexagonProps): ReactNode {
   const { scores, overlay, name, overlayName = '', isStill, onAxisPress } = props;
   const t = useKorean();
-  const scale = useGrowIn(!isStill);
   const available = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
   const width = props.width ?? Math.min(available, 316);
   const box = overlay ? LABELS.paired : LABELS.single;
   const radius = (width / 2 - box.width) / Math.sin(Math.PI / 3) - 2;
   const height = 2 * (radius + box.height);
   const canvas = { width, height, radius };
+  const shape = <Shape {...canvas} scores={scores} overlay={overlay} />;
 
   const spoken = (who: string, values: Scores): string =>
     t('hexagon.spoken', {
@@ -68,9 +68,7 @@ export const Hexagon = memo(function Hexagon(props: HexagonProps): ReactNode {
         aria-label={[spoken(name, scores), overlay && spoken(overlayName, overlay)].filter(Boolean).join(' ')}
       >
         <Grid {...canvas} />
-        <Animated.View style={{ position: 'absolute', transform: [{ scale }] }}>
-          <Shape {...canvas} scores={scores} overlay={overlay} />
-        </Animated.View>
+        <View className="absolute">{isStill ? shape : <GrowIn>{shape}</GrowIn>}</View>
       </View>
       {AXES.map((axis) => {
         const { x, y } = onSpoke(axis, radius);

@@ -8,7 +8,7 @@ import { AXIS_HUES } from '../../styles/tokens';
 import { SoftText } from '../basics/AppText';
 import { Notice, Pill } from '../basics/Card';
 import type { IconName } from '../basics/Icon';
-import { Soon } from '../basics/Soon';
+import { Soon } from '../basics/Deferred';
 import { AxisSheet } from './AxisSheet';
 import { Hexagon } from './Hexagon';
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AXIS_HUES } from '../../styles/tokens';
 import { Scoop } from '../art/Scoop';
 import { Eyebrow, Heading, SoftText } from '../basics/AppText';
+import { SecondFrame } from '../basics/Deferred';
 
 export const SherbetTitle = memo(function SherbetTitle({
   typeKey,
@@ -16,11 +17,16 @@ export const SherbetTitle = memo(function SherbetTitle({
 }): ReactNode {
   const { name, tagline } = sherbetOf(typeKey);
   const axes = axesOfType(typeKey);
-  const align = isLarge ? 'text-center' : '';
+  const [align, disc] = isLarge ? ['text-center', 128] : ['', 76];
   return (
     <View className={isLarge ? 'items-center gap-2' : 'flex-row items-center gap-3'}>
-      <View className="rounded-full p-2" style={{ backgroundColor: AXIS_HUES[axes[0]].tint }}>
-        <Scoop typeKey={typeKey} size={isLarge ? 112 : 60} />
+      <View
+        className="items-center justify-center rounded-full"
+        style={{ width: disc, height: disc, backgroundColor: AXIS_HUES[axes[0]].tint }}
+      >
+        <SecondFrame>
+          <Scoop typeKey={typeKey} size={disc - 16} />
+        </SecondFrame>
       </View>
       <View className={isLarge ? '' : 'flex-1'}>
         <Eyebrow className={align}>

@@ -11,6 +11,7 @@ import { COLOURS } from '../../styles/tokens';
 import { Heading, SoftText } from '../basics/AppText';
 import { Button, IconButton } from '../basics/Button';
 import { Card, Notice, Pill } from '../basics/Card';
+import { SecondFrame } from '../basics/Deferred';
 import { DAY_ROW_WIDTH, DayCell, DayRow } from '../checkIn/DayCell';
 import type { ChildProps } from '../frame/childScreens';
 
@@ -46,17 +47,19 @@ export function CheckInCard({ child }: ChildProps): ReactNode {
           onPress={() => navigation.navigate('CheckInHistory', { childId: child.id })}
         />
       </View>
-      <DayRow>
-        {daysEndingOn(today, BACKFILL_DAYS + 1).map((date) => (
-          <DayCell
-            key={date}
-            date={date}
-            caption={date === today ? t('checkIn.today') : (WEEKDAY_LABELS[weekdayOf(date)] ?? '')}
-            checkIn={checkInOn(date)}
-            isToday={date === today}
-            onPress={isOpen(date) ? () => open(date) : undefined}
-          />
-        ))}
+      <DayRow className="min-h-[66px]">
+        <SecondFrame>
+          {daysEndingOn(today, BACKFILL_DAYS + 1).map((date) => (
+            <DayCell
+              key={date}
+              date={date}
+              caption={date === today ? t('checkIn.today') : (WEEKDAY_LABELS[weekdayOf(date)] ?? '')}
+              checkIn={checkInOn(date)}
+              isToday={date === today}
+              onPress={isOpen(date) ? () => open(date) : undefined}
+            />
+          ))}
+        </SecondFrame>
       </DayRow>
       {isWaiting && <Pill icon="cloud-upload-outline" label={t('unsent.waiting')} hue={COLOURS.lemon} />}
       {twiceNoted && <Notice>{t('today.twoNotes', { date: formatMonthDay(twiceNoted.date) })}</Notice>}

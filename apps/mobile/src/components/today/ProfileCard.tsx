@@ -6,7 +6,7 @@ import { useKorean } from '../../locales/KoreanContext';
 import { Button } from '../basics/Button';
 import { Card, Inset } from '../basics/Card';
 import { LinkRow } from '../basics/Rows';
-import { Soon } from '../basics/Soon';
+import { Soon } from '../basics/Deferred';
 import type { ChildProps } from '../frame/childScreens';
 import { ProfileGraph } from '../hexagon/ProfileGraph';
 import { SherbetTitle } from '../hexagon/SherbetTitle';
