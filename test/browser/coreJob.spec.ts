@@ -177,3 +177,17 @@ test('the result downloads as a picture that is not blank', async ({ parent, pag
   expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([280, 476]);
   expect(png.length).toBeGreaterThan(20_000);
 });
+
+test('the hexagon grows in, unless the parent has asked for less motion', async ({ parent, page }) => {
+  await parent.register();
+  await parent.addChild();
+  await parent.signIn();
+  const isAnimated = () =>
+    page
+      .getByTestId('hexagon-shape')
+      .evaluate((shape) => getComputedStyle(shape.closest('div')!).animationName !== 'none');
+  expect(await isAnimated()).toBe(true);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  expect(await isAnimated()).toBe(false);
+});

@@ -99,6 +99,20 @@ test('a message that the model fails on stays, and can be sent again', async ({ 
   expect(model.requests.at(-1)!.data.message).toBe('{아이}가 숙제를 미뤄요');
 });
 
+test('on a small phone with large text, the reply to a first message is brought into view', async ({
+  page,
+  parent,
+}) => {
+  await parent.register();
+  await parent.addChild();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await parent.signIn();
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await parent.tap('상담', 'tab');
+  await parent.ask('아이 손목에 자해한 자국이 있어요');
+  await expect(parent.text(/혼자 감당하실 일이 아니에요/)).toBeInViewport();
+});
+
 test('a thread of 500 messages opens on the newest and pages back', async ({ parent, page }) => {
   await parent.register();
   const { id } = await parent.addChild();

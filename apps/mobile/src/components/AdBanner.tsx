@@ -1,3 +1,4 @@
+import type { Service } from '@sherbet/core/api/account';
 import { daysBetween } from '@sherbet/core/calendar';
 import { memo, type ReactNode } from 'react';
 import { Linking, View } from 'react-native';
@@ -10,13 +11,12 @@ import { COLOURS } from '../styles/tokens';
 import { Pill } from './basics/Card';
 import { LinkRow } from './basics/Rows';
 
-/** From the operator's list in daily turns, never by anything about a child. */
-export const AdBanner = memo(function AdBanner(): ReactNode {
-  const t = useKorean();
-  const { parent, service } = useFamily();
-  const [navigation, today, billing] = [useAppNavigation(), useToday(), useBilling()];
-  const listed = service.banners[daysBetween('2000-01-03', today) % service.banners.length];
-  if (parent.adFree || (!listed && !billing)) return null;
+const Banner = memo(function Banner({
+  listed,
+}: {
+  listed: Service['banners'][number] | undefined;
+}): ReactNode {
+  const [t, navigation] = [useKorean(), useAppNavigation()];
   return (
     <View testID="ad-banner" className="rounded-control border border-grid px-3 py-1">
       <LinkRow
@@ -32,3 +32,11 @@ export const AdBanner = memo(function AdBanner(): ReactNode {
     </View>
   );
 });
+
+/** From the operator's list in daily turns, never by anything about a child. */
+export function AdBanner(): ReactNode {
+  const { parent, service } = useFamily();
+  const [today, billing] = [useToday(), useBilling()];
+  const listed = service.banners[daysBetween('2000-01-03', today) % service.banners.length];
+  return parent.adFree || (!listed && !billing) ? null : <Banner listed={listed} />;
+}

@@ -32,7 +32,7 @@ export const Icon = memo(function Icon({
   );
 });
 
-export function IconTile({ name, hue }: { name: IconName; hue: Hue }): ReactNode {
+export const IconTile = memo(function IconTile({ name, hue }: { name: IconName; hue: Hue }): ReactNode {
   return (
     <View
       className="h-11 w-11 items-center justify-center rounded-control"
@@ -41,4 +41,4 @@ export function IconTile({ name, hue }: { name: IconName; hue: Hue }): ReactNode
       <Icon name={name} size={22} colour={hue.text} />
     </View>
   );
-}
+});

@@ -1,24 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type CheckIn, type CheckInInput, checkInInput } from '@sherbet/core/api/checkIns';
-import { addDays, type Day } from '@sherbet/core/calendar';
+import type { Day } from '@sherbet/core/calendar';
 import { checkInDateProblem, MEASURES } from '@sherbet/core/checkIns';
-import { formatDayWithWeekday } from '@sherbet/core/dayText';
 import { TEXT_LIMITS } from '@sherbet/core/text';
-import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Controller, FormStateSubscribe, useForm } from 'react-hook-form';
 import { useCheckInChanges } from '../../hooks/useCheckInChanges';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useToday } from '../../hooks/useToday';
 import { useKorean } from '../../locales/KoreanContext';
-import { Heading, SoftText } from '../basics/AppText';
-import { IconButton, TaskButton } from '../basics/Button';
+import { TaskButton } from '../basics/Button';
 import { Card } from '../basics/Card';
 import { FormText } from '../basics/Fields';
 import { SecondFrame } from '../basics/Deferred';
 import type { ChildProps } from '../frame/childScreens';
 import { LeaveGuard } from '../frame/LeaveGuard';
 import { StackPage } from '../frame/StackPage';
+import { DayStepper } from './DayStepper';
 import { OtherNotes } from './OtherNotes';
 import { RatingSlider } from './RatingSlider';
 
@@ -44,39 +42,35 @@ export function CheckInForm({ child, firstDate, onSaved }: CheckInFormProps): Re
   // Held as it was when opened: a sync must not change what is being edited.
   const [{ date, shown }, setEntry] = useState(() => entryOn(firstDate));
   const form = useForm<CheckInInput>({ resolver: zodResolver(checkInInput), defaultValues: valuesOf(shown) });
-  const { isDirty } = form.formState;
 
   const saving = useFormSave(form, async (values) => {
     await changes.save(child.id, date, values, shown);
     onSaved(date, values.note ?? '');
   });
 
-  const stepTo = (next: Day, label: string, icon: 'chevron-back' | 'chevron-forward'): ReactNode => {
-    const entry = entryOn(next);
-    // What has been entered moves with the date, but never onto a day that has its own entry.
-    const isClosed =
-      checkInDateProblem(next, today, child.birthDate) !== null || (isDirty && Boolean(entry.shown ?? shown));
-    const step = (): void => {
-      setEntry(entry);
-      if (!isDirty) form.reset(valuesOf(entry.shown));
-    };
-    return <IconButton icon={icon} label={label} disabled={isClosed} onPress={step} className="bg-mist" />;
-  };
-  const nearDay = { [today]: t('checkIn.today'), [addDays(today, -1)]: t('checkIn.yesterday') }[date];
+  // Only this follows the form's state, so the first rating chosen does not redraw the page.
+  const header = ({ isDirty }: { isDirty: boolean }): ReactElement => (
+    <>
+      <DayStepper
+        date={date}
+        isEditing={Boolean(shown)}
+        // What has been entered moves with the date, but never onto a day that has its own entry.
+        canStepTo={(next) =>
+          !checkInDateProblem(next, today, child.birthDate) && !(isDirty && (entryOn(next).shown ?? shown))
+        }
+        onStep={(next) => {
+          setEntry(entryOn(next));
+          if (!isDirty) form.reset(valuesOf(entryOn(next).shown));
+        }}
+      />
+      <LeaveGuard isDirty={isDirty} />
+    </>
+  );
 
   const footer = <TaskButton task={saving} label={t('common.save')} />;
   return (
     <StackPage title={t('checkIn.title', { child: child.nickname })} footer={footer}>
-      <View className="flex-row items-center gap-2">
-        {stepTo(addDays(date, -1), t('checkIn.dayBefore'), 'chevron-back')}
-        <View aria-live="polite" className="flex-1">
-          <Heading className="text-center">
-            {[nearDay, formatDayWithWeekday(date)].filter(Boolean).join(', ')}
-          </Heading>
-          {shown && <SoftText className="text-center">{t('checkIn.editing')}</SoftText>}
-        </View>
-        {stepTo(addDays(date, 1), t('checkIn.dayAfter'), 'chevron-forward')}
-      </View>
+      <FormStateSubscribe control={form.control} render={header} />
       <Card>
         {MEASURES.map((measure) => (
           <Controller
@@ -107,7 +101,6 @@ export function CheckInForm({ child, firstDate, onSaved }: CheckInFormProps): Re
           className="min-h-20"
         />
       </SecondFrame>
-      <LeaveGuard isDirty={isDirty} />
     </StackPage>
   );
 }

@@ -60,6 +60,10 @@ interface RowsProps extends Omit<ThreadEndProps, 'topics'> {
 const Rows = memo(function Rows({ messages, onReport, onStartReached, ...end }: RowsProps): ReactNode {
   const list = useRef<FlashListRef<ChatMessage>>(null);
   const height = useRef<number>(null);
+  // A thread opens at its last question, with the reply under it.
+  const lastQuestionId = end.unsent.length === 0 ? messages.at(-2)?.id : undefined;
+  const [openedOn] = useState(lastQuestionId);
+  const isAsOpened = openedOn !== undefined && openedOn === lastQuestionId;
   const newest = messages.at(-1);
   const draw = useCallback(
     ({ item }: { item: ChatMessage }) => <StoredMessage message={item} onReport={onReport} />,
@@ -74,9 +78,9 @@ const Rows = memo(function Rows({ messages, onReport, onStartReached, ...end }: 
   useEffect(() => {
     if (height.current !== null) showNewest();
   }, [newest?.id, end.sendingId, showNewest]);
-  // At first, and when the keyboard or the safety banner takes room.
+  // The height changes when the keyboard or the safety banner takes room.
   const follow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (layout.height !== height.current) showNewest();
+    if (height.current === null ? !isAsOpened : layout.height !== height.current) showNewest();
     height.current = layout.height;
   };
 
@@ -89,8 +93,7 @@ const Rows = memo(function Rows({ messages, onReport, onStartReached, ...end }: 
         keyExtractor={({ id }) => id}
         getItemType={({ role }) => role}
         ListFooterComponent={<ThreadEnd {...end} topics={newest?.topicChoices} />}
-        // From the last question, so that the first drawing holds it and its reply.
-        initialScrollIndex={Math.max(messages.length - 2, 0)}
+        initialScrollIndex={isAsOpened ? messages.length - 2 : undefined}
         drawDistance={250}
         maintainVisibleContentPosition={FROM_BOTTOM}
         onStartReached={onStartReached}
