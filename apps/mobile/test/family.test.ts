@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import {
   control,
   drawn,
@@ -51,6 +52,19 @@ describe('adding a child', () => {
     await tap('저장');
     expect(api.account.children).toHaveLength(1);
     expect('하늘이의 관찰 체크').toBeShown();
+  });
+
+  it('keeps one child on both the header and the tab behind, which a swipe back uncovers', async () => {
+    await launchWith(HANEUL);
+    await tap(/아이 바꾸기$/, '아이 추가하기');
+    await fillInChild('바다', '20210510');
+    await tap('저장');
+    const behind = (label) => screen.queryAllByLabelText(label, { includeHiddenElements: true });
+    expect(behind(/^하늘 육각형/)).toHaveLength(1);
+    expect(behind(/^하늘, .+, 아이 바꾸기$/)).toHaveLength(1);
+    await tap('뒤로');
+    expect(behind(/^하늘 육각형/)).toHaveLength(0);
+    expect(labelled(/^바다, .+, 아이 바꾸기$/)).toHaveLength(1);
   });
 
   it('shows each refusal and keeps what was typed', async () => {

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { SecondFrame } from '../components/basics/Deferred';
 import { TabBar } from '../components/frame/TabBar';
 import { UnderTabHeader } from '../components/frame/TabHeader';
+import { HeldFamily } from '../contexts/FamilyContext';
 import type { TabRoutes } from '../hooks/useAppNavigation';
 import { useReminderSchedule, useReminderTaps } from '../hooks/useReminders';
 import { CounselScreen } from '../screens/CounselScreen';
@@ -23,20 +25,25 @@ function BackgroundWork(): null {
 
 export function FourTabs(): ReactNode {
   return (
-    <UnderTabHeader>
-      <Tabs.Navigator
-        tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <Scene>{children}</Scene>}
-      >
-        <Tabs.Screen name="Today" component={TodayScreen} />
-        <Tabs.Screen name="Guide" getComponent={() => GuideScreen} />
-        <Tabs.Screen name="Relations" getComponent={() => RelationsScreen} />
-        <Tabs.Screen name="Counsel" getComponent={() => CounselScreen} />
-      </Tabs.Navigator>
+    <>
+      {/* The header is held with the tab under it, so that a swipe back uncovers one child on both. */}
+      <HeldFamily isLive={useIsFocused()}>
+        <UnderTabHeader>
+          <Tabs.Navigator
+            tabBar={(props) => <TabBar {...props} />}
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <Scene>{children}</Scene>}
+          >
+            <Tabs.Screen name="Today" component={TodayScreen} />
+            <Tabs.Screen name="Guide" getComponent={() => GuideScreen} />
+            <Tabs.Screen name="Relations" getComponent={() => RelationsScreen} />
+            <Tabs.Screen name="Counsel" getComponent={() => CounselScreen} />
+          </Tabs.Navigator>
+        </UnderTabHeader>
+      </HeldFamily>
       <SecondFrame>
         <BackgroundWork />
       </SecondFrame>
-    </UnderTabHeader>
+    </>
   );
 }
