@@ -2,14 +2,13 @@ import type { WeeklyGuide } from '@sherbet/core/api/guides';
 import type { ChildOverview } from '@sherbet/core/api/home';
 import type { Day } from '@sherbet/core/calendar';
 import type { ActionMark } from '@sherbet/core/guide';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useFamily } from '../contexts/FamilyContext';
 import { useParentStore } from '../contexts/ParentStoreContext';
 import { onGuide } from '../services/effects';
-import { messageOf } from '../services/failure';
 import { editStamp } from '../services/phoneClock';
 import { useIsWaiting } from './useIsWaiting';
-import type { Task } from './useTask';
+import { type QuickTask, useQuickTask } from './useTask';
 import type { TextProgress } from './useTextProgress';
 import { useWrittenText } from './useWrittenText';
 
@@ -36,18 +35,9 @@ export function useWeeklyGuide(child: ChildOverview): TextProgress & { guide: We
   return { ...progress, isWriting, guide: newest && effects.reduce(onGuide, newest) };
 }
 
-/** Not a task: marking twice does no harm, and a busy state would draw the card twice more. */
-export function useActionMark(
-  childId: string,
-  weekStart: Day,
-  actionId: string,
-): Omit<Task<[ActionMark]>, 'isBusy'> {
+export function useActionMark(childId: string, weekStart: Day, actionId: string): QuickTask<[ActionMark]> {
   const { outbox, now } = useParentStore();
-  const [error, setError] = useState<string | null>(null);
-  const run = (mark: ActionMark): void =>
-    void outbox
-      .add({ kind: 'mark', childId, weekStart, actionId, input: { mark, editedAt: editStamp(now()) } })
-      .then(() => null, messageOf)
-      .then(setError);
-  return { run, error };
+  return useQuickTask((mark: ActionMark) =>
+    outbox.add({ kind: 'mark', childId, weekStart, actionId, input: { mark, editedAt: editStamp(now()) } }),
+  );
 }
