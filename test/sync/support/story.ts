@@ -142,6 +142,8 @@ export class Story {
     for (const phone of this.phones) {
       phone.isOffline = false;
       phone.disk.plan = null;
+      // A refresh may join a read already in the air, whose reply can predate the session's end.
+      await this.fly(phone, Infinity);
       do {
         await this.revive(phone);
         void phone.store.refresh();
