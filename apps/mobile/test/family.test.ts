@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import {
   control,
   drawn,
@@ -59,11 +58,10 @@ describe('adding a child', () => {
     await tap(/아이 바꾸기$/, '아이 추가하기');
     await fillInChild('바다', '20210510');
     await tap('저장');
-    const behind = (label) => screen.queryAllByLabelText(label, { includeHiddenElements: true });
-    expect(behind(/^하늘 육각형/)).toHaveLength(1);
-    expect(behind(/^하늘, .+, 아이 바꾸기$/)).toHaveLength(1);
+    expect(labelled(/^하늘 육각형/, true)).toHaveLength(1);
+    expect(labelled(/^하늘, .+, 아이 바꾸기$/, true)).toHaveLength(1);
     await tap('뒤로');
-    expect(behind(/^하늘 육각형/)).toHaveLength(0);
+    expect(labelled(/^하늘 육각형/, true)).toHaveLength(0);
     expect(labelled(/^바다, .+, 아이 바꾸기$/)).toHaveLength(1);
   });
 

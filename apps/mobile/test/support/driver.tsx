@@ -64,7 +64,8 @@ export async function wakeAt(moment) {
 }
 
 export const texts = (text) => screen.queryAllByText(text, AS_READ);
-export const labelled = (label) => screen.queryAllByLabelText(label);
+export const labelled = (label, includeHiddenElements = false) =>
+  screen.queryAllByLabelText(label, { includeHiddenElements });
 export const drawn = (testID, includeHiddenElements = false) =>
   screen.queryAllByTestId(testID, { includeHiddenElements });
 export const shownText = () =>
